@@ -1,0 +1,5 @@
+from dev.seed.context import SeedContext
+
+
+async def seed_commissions(context: SeedContext) -> None:
+    pass

@@ -1,0 +1,44 @@
+from typing import Annotated
+
+from pydantic import AfterValidator, Field
+
+from geolda.clock import get_korean_date
+from geolda.models.region import Region
+from geolda.models.user import Language
+from geolda.schemas import ApiModel, Email
+from geolda.users.schemas import CurrentUser, DisplayName, EnteredPassword, NewPassword
+
+
+def reject_future_year(year: int) -> int:
+    if year > get_korean_date().year:
+        raise ValueError(f"year={year} is in the future")
+    return year
+
+
+BirthYear = Annotated[int, Field(ge=1900), AfterValidator(reject_future_year)]
+
+
+class SignUpRequest(ApiModel):
+    email: Email
+    password: NewPassword
+    display_name: DisplayName
+    region: Region
+    language: Language = Language.KOREAN
+    birth_year: BirthYear | None = None
+    guardian_consent: bool = False
+    guardian_email: Email | None = None
+
+
+class SignInRequest(ApiModel):
+    email: Email
+    password: EnteredPassword
+
+
+class RefreshTokenRequest(ApiModel):
+    refresh_token: Annotated[str, Field(max_length=200)]
+
+
+class AuthResult(ApiModel):
+    access_token: str
+    refresh_token: str
+    user: CurrentUser
