@@ -1,0 +1,7 @@
+import { defineCaptures } from './defineCaptures';
+
+defineCaptures([
+  { name: 'notifications', login: 'artist', path: 'notifications', endpoint: /^\/notifications/ },
+  { name: 'notifications-empty', login: 'newUser', path: 'notifications' },
+  { name: 'notifications-guest', path: 'notifications' },
+]);

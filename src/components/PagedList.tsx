@@ -1,0 +1,100 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { Button } from './Button';
+import { useBottomInset } from './layout/useBottomInset';
+import { QueryFallback } from './states/QueryView';
+import { StateView, type StateViewProps } from './states/StateView';
+import { spacing } from '../constants/theme';
+import type { PagedQuery } from '../hooks/usePagedQuery';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+
+export interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
+  query: PagedQuery<Item>;
+  skeleton: ReactNode;
+  emptyState: StateViewProps;
+  errorTitle?: string;
+  /** Scrolls with the list and is shown in every state. */
+  header?: ReactElement;
+  /** Pads the items but not the header. */
+  horizontalInset?: number;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A virtualized list with paging, pull to refresh and every loading, empty and error state. */
+export function PagedList<Item>({
+  query,
+  skeleton,
+  emptyState,
+  errorTitle,
+  header,
+  horizontalInset = 0,
+  ...listProps
+}: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const refreshControl = usePullToRefresh(query.refetch);
+  const paddingBottom = useBottomInset();
+  const scrollProps = {
+    refreshControl,
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'on-drag',
+  } as const;
+
+  if (!query.data?.length) {
+    return (
+      <ScrollView {...scrollProps} contentContainerStyle={[styles.stateContent, { paddingBottom }]}>
+        {header}
+        {query.data ? (
+          <StateView {...emptyState} />
+        ) : (
+          <QueryFallback query={query} skeleton={skeleton} errorTitle={errorTitle} />
+        )}
+      </ScrollView>
+    );
+  }
+
+  async function loadNextPage(): Promise<void> {
+    if (query.isRefetching) {
+      // Joins the running refetch, which fetchNextPage would otherwise cancel.
+      await query.refetch({ cancelRefetch: false });
+    }
+    if (query.hasNextPage) {
+      await query.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  return (
+    <FlashList
+      {...scrollProps}
+      data={query.data}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: horizontalInset, paddingBottom }}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={{ marginHorizontal: -horizontalInset }}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {query.isFetchingNextPage && <ActivityIndicator aria-label={t('states.loading')} />}
+          {query.isFetchNextPageError && !query.isFetching && (
+            <Button
+              variant="tinted"
+              size="small"
+              label={t('states.retryNextPage')}
+              onPress={loadNextPage}
+            />
+          )}
+        </View>
+      }
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  stateContent: { flexGrow: 1 },
+  footer: { alignItems: 'center', paddingVertical: spacing.sm },
+});

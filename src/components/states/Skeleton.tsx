@@ -1,0 +1,89 @@
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type DimensionValue, type StyleProp, View, type ViewStyle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { radii, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+
+/** Pulses its blocks together and announces them as one loading indicator. */
+export function SkeletonGroup({
+  style,
+  children,
+}: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true));
+  }, [opacity]);
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('states.loading')}
+      style={[styles.group, style, pulseStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+interface SkeletonBlockProps {
+  width?: DimensionValue;
+  height?: number;
+  radius?: number;
+}
+
+export function SkeletonBlock({
+  width = '100%',
+  height = 12,
+  radius = radii.thumbnail,
+}: SkeletonBlockProps): ReactElement {
+  return <View style={[useStyles().block, { width, height, borderRadius: radius }]} />;
+}
+
+export function SkeletonLines(): ReactElement {
+  return (
+    <View style={useStyles().lines}>
+      <SkeletonBlock width="78%" />
+      <SkeletonBlock width="54%" />
+      <SkeletonBlock width="34%" />
+    </View>
+  );
+}
+
+/** A list of rows that start with an avatar or a thumbnail. */
+export function RowListSkeleton({ leading }: { leading: 'avatar' | 'thumbnail' }): ReactElement {
+  const styles = useStyles();
+  const [size, radius] = leading === 'avatar' ? [52, radii.circle] : [72, radii.thumbnail];
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: 6 }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <SkeletonBlock width={size} height={size} radius={radius} />
+          <SkeletonLines />
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  group: { flexShrink: 1, overflow: 'hidden' },
+  block: { backgroundColor: colors.outlineVariant },
+  lines: { flexGrow: 1, gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+}));

@@ -1,0 +1,13 @@
+/** Sign-out deletes every AsyncStorage key with this prefix. */
+export const ACCOUNT_KEY_PREFIX = 'account.';
+
+export const storageKeys = {
+  preferences: 'preferences',
+  queryCache: `${ACCOUNT_KEY_PREFIX}queryCache`,
+  recentSearches: `${ACCOUNT_KEY_PREFIX}recentSearches`,
+  recentlyViewedWorks: `${ACCOUNT_KEY_PREFIX}recentlyViewedWorks`,
+} as const;
+
+export function getSendQueueKey(userId: string): string {
+  return `${ACCOUNT_KEY_PREFIX}sendQueue.${userId}`;
+}

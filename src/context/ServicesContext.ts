@@ -1,0 +1,18 @@
+import { createContext, useContext } from 'react';
+
+import type { AppServices } from '../services/appServices';
+import type { DeviceServices } from '../services/device/types';
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = useContext(ServicesContext);
+  if (!services) {
+    throw new Error('useServices was called outside ServicesContext');
+  }
+  return services;
+}
+
+export function useDevice(): DeviceServices {
+  return useServices().device;
+}

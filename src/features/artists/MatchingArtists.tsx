@@ -1,0 +1,3 @@
+export function MatchingArtists(_props: { query: string }): null {
+  return null;
+}

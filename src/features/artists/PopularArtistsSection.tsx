@@ -1,0 +1,3 @@
+export function PopularArtistsSection(): null {
+  return null;
+}

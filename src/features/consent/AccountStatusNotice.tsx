@@ -1,0 +1,3 @@
+export function AccountStatusNotice(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ListingCountsCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PinnedTransaction(_props: { userId: string }): null {
+  return null;
+}

@@ -1,0 +1,50 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  type InfiniteData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** `data` holds the items of every loaded page. */
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[], unknown>;
+
+interface PagedQueryOptions<Item> {
+  queryKey: QueryKey;
+  fetchPage(cursor: string | undefined, signal: AbortSignal): Promise<{ data: Page<Item> }>;
+  enabled?: boolean;
+  staleTime?: number;
+}
+
+/** The cache key of a paged query, distinct from a plain query of the same route. */
+export function getPagedQueryKey(queryKey: QueryKey): QueryKey {
+  return [...queryKey, 'pages'];
+}
+
+function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
+  return data.pages.flatMap((page) => page.items);
+}
+
+/** Loads a keyset-paged list while its screen is focused. */
+export function usePagedQuery<Item>({
+  queryKey,
+  fetchPage,
+  ...options
+}: PagedQueryOptions<Item>): PagedQuery<Item> {
+  const isFocused = useIsFocused();
+  return useInfiniteQuery({
+    ...options,
+    queryKey: getPagedQueryKey(queryKey),
+    queryFn: async ({ pageParam, signal }) =>
+      (await fetchPage(pageParam ?? undefined, signal)).data,
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages<Item>,
+    subscribed: isFocused,
+  });
+}

@@ -1,0 +1,3 @@
+export function AdminReportsScreen(): null {
+  return null;
+}

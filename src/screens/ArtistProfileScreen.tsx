@@ -1,0 +1,3 @@
+export function ArtistProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CommissionDetailScreen(): null {
+  return null;
+}

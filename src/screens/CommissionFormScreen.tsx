@@ -1,0 +1,3 @@
+export function CommissionFormScreen(): null {
+  return null;
+}

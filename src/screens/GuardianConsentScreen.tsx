@@ -1,0 +1,3 @@
+export function GuardianConsentScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ImageViewerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ListingEditorScreen(): null {
+  return null;
+}

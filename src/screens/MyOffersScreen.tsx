@@ -1,0 +1,3 @@
+export function MyOffersScreen(): null {
+  return null;
+}

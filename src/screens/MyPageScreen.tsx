@@ -1,0 +1,3 @@
+export function MyPageScreen(): null {
+  return null;
+}

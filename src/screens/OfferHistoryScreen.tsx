@@ -1,0 +1,3 @@
+export function OfferHistoryScreen(): null {
+  return null;
+}

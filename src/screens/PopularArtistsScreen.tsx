@@ -1,0 +1,3 @@
+export function PopularArtistsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RateScreen(): null {
+  return null;
+}

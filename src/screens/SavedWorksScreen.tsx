@@ -1,0 +1,3 @@
+export function SavedWorksScreen(): null {
+  return null;
+}

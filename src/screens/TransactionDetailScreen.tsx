@@ -1,0 +1,3 @@
+export function TransactionDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TransactionsScreen(): null {
+  return null;
+}

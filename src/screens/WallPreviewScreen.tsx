@@ -1,0 +1,3 @@
+export function WallPreviewScreen(): null {
+  return null;
+}

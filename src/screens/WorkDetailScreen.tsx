@@ -1,0 +1,3 @@
+export function WorkDetailScreen(): null {
+  return null;
+}
