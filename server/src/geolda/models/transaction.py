@@ -16,7 +16,15 @@ class TransactionState(StrEnum):
     DECLINED = "declined"
 
 
+class DeclineReason(StrEnum):
+    SELLER = "seller"
+    EXPIRED = "expired"
+    OTHER_BUYER = "otherBuyer"
+    UNAVAILABLE = "unavailable"
+
+
 OPEN_TRANSACTION_STATES = (TransactionState.REQUESTED, TransactionState.PROMISED)
+IS_OPEN = text("state IN ('requested', 'promised')")
 
 
 class Transaction(Base):
@@ -37,8 +45,9 @@ class Transaction(Base):
             "work_id",
             "buyer_id",
             unique=True,
-            postgresql_where=text("state IN ('requested', 'promised')"),
+            postgresql_where=IS_OPEN,
         ),
+        Index(None, "buyer_id", "seller_id", postgresql_where=IS_OPEN),
         Index(None, "buyer_id", "created_at", "id"),
         Index(None, "seller_id", "created_at", "id"),
         Index(None, "seller_id", "state", "completed_at"),
@@ -53,6 +62,7 @@ class Transaction(Base):
     seller_id: Mapped[UserId]
     amount: Mapped[int]
     state: Mapped[TransactionState] = mapped_column(default=TransactionState.REQUESTED)
+    decline_reason: Mapped[DeclineReason | None]
     cancel_reason: Mapped[str | None]
     cancelled_by_id: Mapped[UserId | None]
     created_at: Mapped[CreationTime]
