@@ -1,31 +1,42 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from geolda.errors import NotFoundError
+from geolda.database import lock_row
+from geolda.errors import ApiError, ErrorCode, NotFoundError
 from geolda.models.saved_work import SavedWork
 from geolda.models.user import User
-from geolda.models.work import Work
+from geolda.saved_works.queries import (
+    SELECT_OTHER_SAVED_WORK_COUNT,
+    SELECT_PUBLIC_WORK_ID,
+    SELECT_SAVED_WORK_IDS,
+)
 from geolda.saved_works.schemas import SavedWorkIds
-from geolda.works.queries import IS_WORK_PUBLIC
+
+# The app loads every saved ID in one response.
+MAXIMUM_SAVED_WORK_COUNT = 1_000
 
 
 async def get_saved_work_ids(session: AsyncSession, user_id: UUID) -> SavedWorkIds:
-    work_ids = await session.scalars(select(SavedWork.work_id).where(SavedWork.user_id == user_id))
+    work_ids = await session.scalars(SELECT_SAVED_WORK_IDS, {"user_id": user_id})
     return SavedWorkIds(work_ids=list(work_ids))
 
 
 async def save_work(session: AsyncSession, user_id: UUID, work_id: UUID) -> None:
-    public_work_id = await session.scalar(
-        select(Work.id).where(Work.id == work_id, User.id == Work.seller_id, IS_WORK_PUBLIC)
-    )
-    if public_work_id is None:
+    parameters = {"user_id": user_id, "work_id": work_id}
+    if await session.scalar(SELECT_PUBLIC_WORK_ID, parameters) is None:
         raise NotFoundError("Work", work_id)
-    await session.execute(
-        insert(SavedWork).values(user_id=user_id, work_id=work_id).on_conflict_do_nothing()
-    )
+    # Serializes the user's saves, so that concurrent ones cannot exceed the limit.
+    await lock_row(session, User, user_id)
+    saved_count = (await session.execute(SELECT_OTHER_SAVED_WORK_COUNT, parameters)).scalar_one()
+    if saved_count >= MAXIMUM_SAVED_WORK_COUNT:
+        raise ApiError(
+            ErrorCode.SAVED_WORK_LIMIT_REACHED,
+            f"user_id={user_id} has reached the limit of {MAXIMUM_SAVED_WORK_COUNT} saved works",
+        )
+    await session.execute(insert(SavedWork).values(parameters).on_conflict_do_nothing())
 
 
 async def unsave_work(session: AsyncSession, user_id: UUID, work_id: UUID) -> None:
