@@ -1,0 +1,46 @@
+from geolda.models.user import Language
+
+TEXT_BY_LANGUAGE = {
+    Language.ENGLISH: {
+        "locale": "en_GB",
+        "tagline": "Buy, sell and commission original art.",
+        "open_app": "Open in Geolda",
+        "app_hint": "This opens the Geolda app on your phone.",
+        "starting_price": "Starting price",
+        "highest_offer": "Highest offer",
+        "auction_end": "Auction ends {0.day} {0:%b, %H:%M} (Korean time)",
+        "statuses": {
+            "reserved": "Reserved",
+            "sold": "Sold",
+            "ended": "Ended",
+        },
+        "works": "Works",
+        "followers": "Followers",
+        "rating": "Rating",
+        "latest_works": "Latest works",
+        "not_found_title": "This isn’t available",
+        "not_found_message": "It may have been removed or hidden, or the link may be incomplete.",
+        "explore_works": "Explore works in Geolda",
+    },
+    Language.KOREAN: {
+        "locale": "ko_KR",
+        "tagline": "세상에 하나뿐인 작품을 사고, 팔고, 의뢰하세요.",
+        "open_app": "Geolda에서 열기",
+        "app_hint": "휴대폰에 설치된 Geolda 앱이 열려요.",
+        "starting_price": "시작가",
+        "highest_offer": "최고 입찰가",
+        "auction_end": "{0.month}월 {0.day}일 {0:%H:%M} 경매 마감",
+        "statuses": {
+            "reserved": "예약 중",
+            "sold": "판매 완료",
+            "ended": "종료",
+        },
+        "works": "작품",
+        "followers": "팔로워",
+        "rating": "평점",
+        "latest_works": "최근 작품",
+        "not_found_title": "볼 수 없는 내용이에요",
+        "not_found_message": "삭제되었거나 숨겨졌을 수 있어요. 링크가 잘리지 않았는지도 확인해 주세요.",
+        "explore_works": "Geolda에서 작품 둘러보기",
+    },
+}
