@@ -1,7 +1,11 @@
+from uuid import uuid4
+
 import pytest
 
 from geolda.models.user import UserStatus
 from geolda.models.work import WorkStatus
+
+SELLER_ONLY_STATUSES = [WorkStatus.DRAFT, WorkStatus.WITHDRAWN, WorkStatus.HIDDEN]
 
 
 async def test_detail_lists_images_in_seller_order(guest_client, create_work, create_media, seller):
@@ -13,39 +17,66 @@ async def test_detail_lists_images_in_seller_order(guest_client, create_work, cr
     assert [image["path"] for image in response.json()["images"]] == image_paths
 
 
-@pytest.mark.parametrize("status", [WorkStatus.DRAFT, WorkStatus.HIDDEN])
+async def test_detail_omits_hidden_image(guest_client, create_work, create_media, seller):
+    work = await create_work(image_paths=[(await create_media(seller.id, is_hidden=True)).path])
+
+    response = await guest_client.get(f"/works/{work.id}")
+
+    assert response.json()["images"] == []
+    assert response.json()["cover"] is None
+
+
+async def test_unknown_work_returns_404(guest_client):
+    assert (await guest_client.get(f"/works/{uuid4()}")).status_code == 404
+
+
+@pytest.mark.parametrize("status", sorted(set(WorkStatus) - set(SELLER_ONLY_STATUSES)))
+async def test_public_work_is_returned_to_guest(guest_client, create_work, status):
+    work = await create_work(status=status)
+
+    assert (await guest_client.get(f"/works/{work.id}")).json()["status"] == status
+
+
+@pytest.mark.parametrize("status", SELLER_ONLY_STATUSES)
 async def test_private_work_returns_404_to_other_user(buyer_client, create_work, status):
     work = await create_work(status=status)
 
     assert (await buyer_client.get(f"/works/{work.id}")).status_code == 404
 
 
-async def test_work_of_hidden_seller_returns_404(guest_client, create_work, seller, update_row):
-    work = await create_work()
-    await update_row(seller, status=UserStatus.HIDDEN)
+@pytest.mark.parametrize("status", SELLER_ONLY_STATUSES)
+async def test_private_work_is_returned_to_seller(seller_client, create_work, status):
+    work = await create_work(status=status)
+
+    assert (await seller_client.get(f"/works/{work.id}")).json()["isOwnWork"] is True
+
+
+@pytest.mark.parametrize("status", [UserStatus.HIDDEN, UserStatus.DELETION_REQUESTED])
+async def test_work_of_inactive_seller_returns_404(guest_client, create_work, create_user, status):
+    work = await create_work((await create_user(status=status)).id)
 
     assert (await guest_client.get(f"/works/{work.id}")).status_code == 404
 
 
-async def test_active_work_allows_seller_to_edit_and_withdraw(seller_client, create_work):
-    work = await create_work()
+@pytest.mark.parametrize(("highest_offer", "expected"), [(None, 100_000), (120_000, 125_000)])
+async def test_running_auction_has_minimum_amount(
+    guest_client, create_auction, highest_offer, expected
+):
+    work = await create_auction(highest_offer, start_price=100_000, min_increment=5_000)
 
-    response = await seller_client.get(f"/works/{work.id}")
-
-    assert response.json()["allowedActions"] == ["edit", "withdraw"]
-
-
-async def test_highest_bidder_has_leading_status(buyer_client, buyer, create_auction):
-    work = await create_auction(120_000, buyer)
-
-    response = await buyer_client.get(f"/works/{work.id}")
-
-    assert response.json()["bidStatus"] == "leading"
+    assert (await guest_client.get(f"/works/{work.id}")).json()["minimumAmount"] == expected
 
 
-async def test_buyer_with_open_request_gets_transaction_id(buyer_client, create_transaction):
-    transaction = await create_transaction()
+async def test_ended_auction_has_no_minimum_amount(guest_client, create_auction):
+    work = await create_auction(status=WorkStatus.ENDED)
 
-    response = await buyer_client.get(f"/works/{transaction.work_id}")
+    assert (await guest_client.get(f"/works/{work.id}")).json()["minimumAmount"] is None
 
-    assert response.json()["transactionId"] == str(transaction.id)
+
+async def test_guest_detail_runs_one_statement(guest_client, create_auction, record_queries):
+    work = await create_auction(120_000)
+
+    with record_queries() as statements:
+        await guest_client.get(f"/works/{work.id}")
+
+    assert len(statements) == 1

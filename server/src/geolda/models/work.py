@@ -35,6 +35,18 @@ class WorkStatus(StrEnum):
 IS_ACTIVE = text("status = 'active'")
 
 
+def build_sort_index(column_name: str) -> Index:
+    """The trailing filter columns let a scan reject a work without reading its table row."""
+    filter_column_names = ["category", "region", "sale_type", "current_price", "longer_side_cm"]
+    return Index(
+        f"ix_works_sort_{column_name}",
+        column_name,
+        "id",
+        *(name for name in filter_column_names if name != column_name),
+        postgresql_where=IS_ACTIVE,
+    )
+
+
 class Work(Base):
     __tablename__ = "works"
     __table_args__ = (
@@ -47,8 +59,9 @@ class Work(Base):
         Index(None, "seller_id", "published_at", "id"),
         Index(None, "highest_bidder_id", postgresql_where=text("highest_bidder_id IS NOT NULL")),
         Index(None, "image_paths", postgresql_using="gin"),
-        Index(None, "published_at", "id", postgresql_where=IS_ACTIVE),
-        Index(None, "current_price", "id", postgresql_where=IS_ACTIVE),
+        build_sort_index("published_at"),
+        build_sort_index("current_price"),
+        build_sort_index("available_until"),
         Index(None, "ends_at", "id", postgresql_where=IS_ACTIVE),
         Index(
             "ix_works_search",
@@ -100,6 +113,13 @@ class Work(Base):
             "CASE sale_type WHEN 'fixed' THEN price ELSE coalesce(highest_offer, start_price) END",
             persisted=True,
         )
+    )
+    # A sort key cannot be NULL, so a fixed-price work gets a time after every auction's end.
+    available_until: Mapped[datetime] = mapped_column(
+        Computed("coalesce(ends_at, '9000-01-01 00:00:00+00')", persisted=True)
+    )
+    longer_side_cm: Mapped[float | None] = mapped_column(
+        Computed("greatest(width_cm, height_cm)", persisted=True)
     )
     search_text: Mapped[str] = mapped_column(
         Computed(

@@ -17,6 +17,8 @@ from geolda.works.schemas import WorkAction, WorkDetail
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 IS_OWN_WORK = (Work.seller_id == VIEWER_ID).is_(True)
+# Transactions and saved lists still name a withdrawn work, but only its seller can open it.
+CAN_VIEW_WORK = or_(IS_OWN_WORK, IS_WORK_PUBLIC & (Work.status != WorkStatus.WITHDRAWN))
 IS_HIGHEST_BIDDER = (Work.highest_bidder_id == VIEWER_ID).is_(True)
 HAS_VALID_OFFER = exists().where(
     Offer.bidder_id == VIEWER_ID, Offer.work_id == Work.id, Offer.voided_at.is_(None)
@@ -57,7 +59,7 @@ SELECT_WORK_DETAIL = SELECT_WORK_SUMMARIES.add_columns(
     case((HAS_VALID_OFFER, select_bid_status(VIEWER_ID))).label("bid_status"),
     case((IS_HIGHEST_BIDDER, Work.highest_bidder_maximum)).label("maximum_amount"),
     SELECT_VIEWER_TRANSACTION_ID.limit(1).label("transaction_id"),
-).where(Work.id == bindparam("work_id"), or_(IS_WORK_PUBLIC, IS_OWN_WORK))
+).where(Work.id == bindparam("work_id"), CAN_VIEW_WORK)
 
 
 def get_allowed_actions(work: rules.WorkState, is_own_work: bool) -> list[WorkAction]:

@@ -37,6 +37,10 @@ SELECT_WORK_SUMMARIES = select(
     Work.ends_at,
 ).join_from(Work, User, User.id == Work.seller_id)
 
+SELECT_ACTIVE_WORKS = SELECT_WORK_SUMMARIES.where(
+    Work.status == WorkStatus.ACTIVE, User.status == UserStatus.ACTIVE
+)
+
 
 def select_work_reference(work_id: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
     """Return a column that validates as WorkReference, or NULL if the work is not public."""

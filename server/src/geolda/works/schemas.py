@@ -1,13 +1,21 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
+
+from pydantic import Field
 
 from geolda.media.schemas import StoredImage
 from geolda.models.media import Color
 from geolda.models.region import Region
 from geolda.models.work import Category, SaleType, WorkStatus
-from geolda.schemas import ApiModel
+from geolda.pagination import Cursor
+from geolda.schemas import MAXIMUM_PRICE, ApiModel, SingleLineText
 from geolda.users.schemas import UserSummary
+
+SearchQuery = Annotated[SingleLineText, Field(max_length=100)]
+PriceBound = Annotated[int, Field(ge=0, le=MAXIMUM_PRICE)]
+WallLengthCm = Annotated[float, Field(ge=1, le=10_000)]
 
 
 class WorkAction(StrEnum):
@@ -26,6 +34,36 @@ class BidStatus(StrEnum):
     OUTBID = "outbid"
     WON = "won"
     LOST = "lost"
+
+
+class WorkSort(StrEnum):
+    NEWEST = "newest"
+    PRICE_ASCENDING = "priceAsc"
+    PRICE_DESCENDING = "priceDesc"
+    ENDING_SOON = "endingSoon"
+
+
+class SizePreset(StrEnum):
+    """By the longer of width and height: up to 40 cm, up to 100 cm, and over 100 cm."""
+
+    SMALL = "small"
+    MEDIUM = "medium"
+    LARGE = "large"
+
+
+class WorkSearch(ApiModel):
+    query: SearchQuery | None = None
+    category: Category | None = None
+    region: Region | None = None
+    sale_type: SaleType | None = None
+    min_price: PriceBound | None = None
+    max_price: PriceBound | None = None
+    color: Color | None = None
+    size: SizePreset | None = None
+    max_width_cm: WallLengthCm | None = None
+    max_height_cm: WallLengthCm | None = None
+    sort: WorkSort = WorkSort.NEWEST
+    cursor: Cursor | None = None
 
 
 class WorkReference(ApiModel):

@@ -1,0 +1,36 @@
+"""Substring search in any script: the GIN index finds candidates and LIKE confirms them."""
+
+import re
+import unicodedata
+from collections.abc import Sequence
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, all_, bindparam, func
+from sqlalchemy.dialects.postgresql import ARRAY
+
+LIKE_METACHARACTER_PATTERN = re.compile(r"[\\%_]")
+# The planner multiplies the tokens' frequencies, so overlapping ones make a common word look rare.
+TOKEN_PATTERN = re.compile(r"\S{1,2}")
+
+
+def bind_lowercase_words(parameter_name: str) -> ColumnElement[Sequence[str]]:
+    """PostgreSQL lowercases Work.search_text, and Python's rules differ for some letters."""
+    return func.string_to_array(func.lower(bindparam(parameter_name)), " ", type_=ARRAY(Text))
+
+
+def build_text_conditions(search_text: SQLColumnExpression[str]) -> dict[str, ColumnElement[bool]]:
+    """Return the conditions on an NFKC, lowercased column, keyed by their parameter names."""
+    tokens = func.get_search_tokens(search_text, type_=ARRAY(Text))
+    return {
+        "search_tokens": tokens.contains(bind_lowercase_words("search_tokens")),
+        "search_patterns": search_text.like(all_(bind_lowercase_words("search_patterns"))),
+    }
+
+
+def build_text_parameters(query: str) -> dict[str, str]:
+    """Return the bind values with which the conditions require every word of `query`."""
+    normalized_query = unicodedata.normalize("NFKC", query)
+    escaped_words = LIKE_METACHARACTER_PATTERN.sub(r"\\\g<0>", normalized_query).split()
+    return {
+        "search_tokens": " ".join(TOKEN_PATTERN.findall(normalized_query)),
+        "search_patterns": " ".join(f"%{word}%" for word in escaped_words),
+    }
