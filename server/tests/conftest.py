@@ -5,6 +5,8 @@ pytest_plugins = [
     "tests.support.database",
     "tests.support.events",
     "tests.support.factories",
+    "tests.support.chat",
+    "tests.support.websockets",
 ]
 
 # The minimum bcrypt cost; the production cost would add a quarter second to each hash.

@@ -97,11 +97,18 @@ def upgrade() -> None:
         ),
         sa.Column("disabled_push_categories", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("lower(normalize(display_name, NFKC))", persisted=True),
+            nullable=False,
+        ),
         sa.Column("birth_year", sa.Integer(), nullable=True),
         sa.Column("guardian_consent", sa.Boolean(), nullable=False),
         sa.Column("guardian_email", sa.Text(), nullable=True),
         sa.Column("consent_withdrawn_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("follower_count", sa.Integer(), nullable=False),
+        sa.Column("recent_sale_count", sa.Integer(), nullable=False),
         sa.Column("rating_sum", sa.Integer(), nullable=False),
         sa.Column("rating_count", sa.Integer(), nullable=False),
         sa.Column(
@@ -150,8 +157,16 @@ def upgrade() -> None:
     op.create_index(
         "ix_users_popular",
         "users",
-        ["follower_count", "id"],
+        ["follower_count", "recent_sale_count", "id"],
         unique=False,
+        postgresql_where=sa.text("is_artist AND status = 'active'"),
+    )
+    op.create_index(
+        "ix_users_search",
+        "users",
+        [sa.literal_column("get_search_tokens(search_text)")],
+        unique=False,
+        postgresql_using="gin",
         postgresql_where=sa.text("is_artist AND status = 'active'"),
     )
     op.create_table(
@@ -327,10 +342,28 @@ def upgrade() -> None:
         sa.Column("colors", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("is_hidden", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("referenced_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id")),
         sa.PrimaryKeyConstraint("path", name=op.f("pk_media")),
     )
+    op.create_index(
+        "ix_media_last_use",
+        "media",
+        [sa.literal_column("coalesce(referenced_at, created_at)")],
+        unique=False,
+    )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_table(
+        "password_reset_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_password_reset_codes_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_password_reset_codes")),
+    )
     op.create_table(
         "refresh_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -365,9 +398,25 @@ def upgrade() -> None:
         sa.Column("target_id", sa.Uuid(), nullable=False),
         sa.Column("target_owner_id", sa.Uuid(), nullable=False),
         sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "inappropriate",
+                "harassment",
+                "scam",
+                "copiedWork",
+                "personalInformation",
+                "childSafety",
+                "spam",
+                "other",
+                name="reportcategory",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
         sa.Column("reason", sa.Text(), nullable=False),
-        sa.Column("snapshot_text", sa.Text(), nullable=False),
-        sa.Column("snapshot_image_paths", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column(
             "state",
             sa.Enum(
@@ -383,6 +432,28 @@ def upgrade() -> None:
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("snapshot_title", sa.Text(), nullable=True),
+        sa.Column("snapshot_text", sa.Text(), nullable=False),
+        sa.Column("snapshot_stars", sa.Integer(), nullable=True),
+        sa.Column("snapshot_image_paths", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "restorable_work_status",
+            sa.Enum(
+                "draft",
+                "active",
+                "reserved",
+                "sold",
+                "ended",
+                "withdrawn",
+                "hidden",
+                name="workstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_restored", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
         sa.ForeignKeyConstraint(
             ["target_owner_id"], ["users.id"], name=op.f("fk_reports_target_owner_id")
@@ -390,6 +461,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
     )
     op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_resolved_at_id"), "reports", ["resolved_at", "id"], unique=False
+    )
     op.create_index(
         op.f("ix_reports_snapshot_image_paths"),
         "reports",
@@ -521,6 +595,18 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column(
+            "available_until",
+            sa.DateTime(timezone=True),
+            sa.Computed("coalesce(ends_at, '9000-01-01 00:00:00+00')", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "longer_side_cm",
+            sa.Double(),
+            sa.Computed("greatest(width_cm, height_cm)", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
             "search_text",
             sa.Text(),
             sa.Computed(
@@ -554,13 +640,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_announcement_pending"),
     )
     op.create_index(
-        op.f("ix_works_current_price_id"),
-        "works",
-        ["current_price", "id"],
-        unique=False,
-        postgresql_where=sa.text("status = 'active'"),
-    )
-    op.create_index(
         op.f("ix_works_ends_at_id"),
         "works",
         ["ends_at", "id"],
@@ -585,13 +664,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_price_drop_pending"),
     )
     op.create_index(
-        op.f("ix_works_published_at_id"),
-        "works",
-        ["published_at", "id"],
-        unique=False,
-        postgresql_where=sa.text("status = 'active'"),
-    )
-    op.create_index(
         "ix_works_search",
         "works",
         [sa.literal_column("get_search_tokens(search_text)")],
@@ -610,6 +682,43 @@ def upgrade() -> None:
         "works",
         ["seller_id", "status", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_works_sort_available_until",
+        "works",
+        [
+            "available_until",
+            "id",
+            "category",
+            "region",
+            "sale_type",
+            "current_price",
+            "longer_side_cm",
+        ],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_works_sort_current_price",
+        "works",
+        ["current_price", "id", "category", "region", "sale_type", "longer_side_cm"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_works_sort_published_at",
+        "works",
+        [
+            "published_at",
+            "id",
+            "category",
+            "region",
+            "sale_type",
+            "current_price",
+            "longer_side_cm",
+        ],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
     )
     op.create_table(
         "messages",
@@ -659,6 +768,7 @@ def upgrade() -> None:
         sa.Column("bidder_id", sa.Uuid(), nullable=False),
         sa.Column("amount", sa.Integer(), nullable=False),
         sa.Column("client_id", sa.Text(), nullable=True),
+        sa.Column("result_json", sa.Text(), nullable=True),
         sa.Column("is_automatic", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
@@ -669,6 +779,13 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "bidder_id", "work_id", "client_id", name=op.f("uq_offers_bidder_id_work_id_client_id")
         ),
+    )
+    op.create_index(
+        op.f("ix_offers_bidder_id_created_at_id"),
+        "offers",
+        ["bidder_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("voided_at IS NULL"),
     )
     op.create_index(op.f("ix_offers_work_id"), "offers", ["work_id"], unique=False)
     op.create_index(
@@ -734,6 +851,20 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "decline_reason",
+            sa.Enum(
+                "seller",
+                "expired",
+                "otherBuyer",
+                "unavailable",
+                name="declinereason",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("cancel_reason", sa.Text(), nullable=True),
         sa.Column("cancelled_by_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -769,6 +900,13 @@ def upgrade() -> None:
         "transactions",
         ["buyer_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_transactions_buyer_id_seller_id"),
+        "transactions",
+        ["buyer_id", "seller_id"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('requested', 'promised')"),
     )
     op.create_index(
         op.f("ix_transactions_created_at"),
@@ -933,6 +1071,20 @@ def upgrade() -> None:
         postgresql_where=sa.text("work_id IS NOT NULL"),
     )
     op.create_table(
+        "push_tickets",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["token"], ["push_tokens.token"], name=op.f("fk_push_tickets_token"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_tickets")),
+    )
+    op.create_index(
+        op.f("ix_push_tickets_created_at"), "push_tickets", ["created_at"], unique=False
+    )
+    op.create_index(op.f("ix_push_tickets_token"), "push_tickets", ["token"], unique=False)
+    op.create_table(
         "ratings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("transaction_id", sa.Uuid(), nullable=False),
@@ -964,6 +1116,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("ratings")
+    op.drop_table("push_tickets")
     op.drop_table("notifications")
     op.drop_table("transactions")
     op.drop_table("saved_works")
@@ -973,6 +1126,7 @@ def downgrade() -> None:
     op.drop_table("works")
     op.drop_table("reports")
     op.drop_table("refresh_tokens")
+    op.drop_table("password_reset_codes")
     op.drop_table("media")
     op.drop_table("follows")
     op.drop_table("conversations")

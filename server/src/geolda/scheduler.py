@@ -1,7 +1,9 @@
 """Periodic jobs. Every worker runs them all, so each job claims its rows and is idempotent."""
 
+import asyncio
 import logging
 from collections.abc import Awaitable, Callable
+from contextlib import suppress
 from datetime import UTC
 from uuid import UUID
 
@@ -25,8 +27,18 @@ class Scheduler:
         self, job: Callable[..., Awaitable[None]], *arguments: object, interval_seconds: float
     ) -> None:
         """Run `job(*arguments)` at start-up, which catches up after downtime, then periodically."""
+
+        async def run_job() -> None:
+            # Shutdown cancels a running job. Its transaction rolls back, which is not an error.
+            with suppress(asyncio.CancelledError):
+                await job(*arguments)
+
         self._scheduler.add_job(
-            job, "interval", arguments, seconds=interval_seconds, next_run_time=get_current_time()
+            run_job,
+            "interval",
+            name=job.__name__,
+            seconds=interval_seconds,
+            next_run_time=get_current_time(),
         )
 
     def start_jobs(self) -> None:

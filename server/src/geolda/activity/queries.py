@@ -25,10 +25,16 @@ def select_count(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
 
 
 def select_unread_sum(
-    member_id: InstrumentedAttribute[UUID], unread_count: InstrumentedAttribute[int]
+    member_id: InstrumentedAttribute[UUID],
+    counterparty_id: InstrumentedAttribute[UUID],
+    unread_count: InstrumentedAttribute[int],
 ) -> ScalarSelect[int]:
-    total = func.coalesce(func.sum(unread_count), 0)
-    return select(total).where(member_id == VIEWER_ID, unread_count > 0).scalar_subquery()
+    return (
+        select(func.coalesce(func.sum(unread_count), 0))
+        .join(User, User.id == counterparty_id)
+        .where(member_id == VIEWER_ID, unread_count > 0, User.status == UserStatus.ACTIVE)
+        .scalar_subquery()
+    )
 
 
 NOTIFICATIONS = PagedQuery(
@@ -50,20 +56,33 @@ NOTIFICATIONS = PagedQuery(
     sort_key=[Notification.created_at, Notification.id],
 )
 
+PENDING_COMMISSION_COUNT = select_count(
+    Commission.artist_id == VIEWER_ID, Commission.state == CommissionState.SENT
+)
+
 SELECT_BADGE_COUNTS = select(
     select_count(Notification.user_id == VIEWER_ID, Notification.read_at.is_(None)).label(
         "unread_notification_count"
     ),
     (
-        select_unread_sum(Conversation.first_member_id, Conversation.first_unread_count)
-        + select_unread_sum(Conversation.second_member_id, Conversation.second_unread_count)
+        select_unread_sum(
+            Conversation.first_member_id,
+            Conversation.second_member_id,
+            Conversation.first_unread_count,
+        )
+        + select_unread_sum(
+            Conversation.second_member_id,
+            Conversation.first_member_id,
+            Conversation.second_unread_count,
+        )
     ).label("unread_message_count"),
     (
         select_count(
             Transaction.seller_id == VIEWER_ID, Transaction.state == TransactionState.REQUESTED
         )
-        + select_count(Commission.artist_id == VIEWER_ID, Commission.state == CommissionState.SENT)
+        + PENDING_COMMISSION_COUNT
     ).label("pending_request_count"),
+    PENDING_COMMISSION_COUNT.label("pending_commission_count"),
 )
 
 SELECT_ACTIVITY_SUMMARY = select(

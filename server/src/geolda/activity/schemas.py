@@ -25,6 +25,8 @@ class BadgeCounts(ApiModel):
     unread_message_count: int
     # Purchase requests and commissions that await the viewer's answer.
     pending_request_count: int
+    # The commissions among them.
+    pending_commission_count: int
 
 
 class ActivitySummary(ApiModel):

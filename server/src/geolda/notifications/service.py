@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from geolda.clock import get_current_time
@@ -52,9 +52,22 @@ async def mark_notification_read(
 
 
 async def mark_all_notifications_read(session: AsyncSession, user_id: UUID) -> None:
-    await session.execute(
-        update(Notification)
-        .where(Notification.user_id == user_id, Notification.read_at.is_(None))
-        .values(read_at=get_current_time())
-    )
+    is_unread = (Notification.user_id == user_id) & Notification.read_at.is_(None)
+    await update_notifications(session, is_unread, read_at=get_current_time())
     publish_to_user(session, user_id, BadgeUpdateEvent())
+
+
+async def update_notifications(
+    session: AsyncSession, condition: ColumnElement[bool], **values: object
+) -> None:
+    """Lock in ID order, so that marking all read and the push job cannot deadlock."""
+    locked_ids = (
+        select(Notification.id)
+        .where(condition)
+        .order_by(Notification.id)
+        .with_for_update(key_share=True)
+    )
+    await session.execute(
+        update(Notification).where(Notification.id.in_(locked_ids)).values(values),
+        execution_options={"synchronize_session": False},
+    )

@@ -33,6 +33,10 @@ class PushResult(BaseModel):
     id: str | None = None
     details: PushErrorDetails | None = None
 
+    @property
+    def error_name(self) -> str | None:
+        return self.details.error if self.details else None
+
 
 class PushSender(Protocol):
     async def send_messages(self, messages: Sequence[PushMessage]) -> list[PushResult]: ...
@@ -41,12 +45,8 @@ class PushSender(Protocol):
 
 
 class ExpoPushSender:
-    def __init__(self, api_url: str, access_token: str | None = None) -> None:
-        self._client = httpx.AsyncClient(
-            base_url=api_url,
-            headers={"Authorization": f"Bearer {access_token}"} if access_token else {},
-            timeout=REQUEST_TIMEOUT_SECONDS,
-        )
+    def __init__(self, api_url: str) -> None:
+        self._client = httpx.AsyncClient(base_url=api_url, timeout=REQUEST_TIMEOUT_SECONDS)
 
     async def send_messages(self, messages: Sequence[PushMessage]) -> list[PushResult]:
         tickets = await self._post_json("/send", [message.model_dump() for message in messages])
