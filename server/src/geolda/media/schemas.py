@@ -1,4 +1,4 @@
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import Field, computed_field
 
@@ -9,6 +9,14 @@ MEDIUM_FILE_NAME = "1080.webp"
 THUMBNAIL_FILE_NAME = "480.webp"
 
 MediaPath = Annotated[str, Field(pattern="^[0-9a-f]{32}$")]
+MediaFileName = Literal["2048.jpg", "1080.webp", "480.webp"]
+
+
+class UrlSignature(ApiModel):
+    """The query parameters of a signed URL. A public image needs none."""
+
+    expires: Annotated[int, Field(ge=0, lt=2**40)] = 0
+    signature: Annotated[str, Field(pattern="^[0-9a-f]{0,64}$")] = ""
 
 
 def build_media_url(path: str, file_name: str, query_string: str = "") -> str:

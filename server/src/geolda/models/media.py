@@ -1,5 +1,7 @@
+from datetime import datetime
 from enum import StrEnum
 
+from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from geolda.models.base import Base, CreationTime, UserId
@@ -10,6 +12,9 @@ class MediaPurpose(StrEnum):
     AVATAR = "avatar"
     CHAT = "chat"
     COMMISSION = "commission"
+
+
+PUBLIC_PURPOSES = (MediaPurpose.WORK, MediaPurpose.AVATAR)
 
 
 class Color(StrEnum):
@@ -29,6 +34,7 @@ class Color(StrEnum):
 
 class Media(Base):
     __tablename__ = "media"
+    __table_args__ = (Index("ix_media_last_use", text("coalesce(referenced_at, created_at)")),)
 
     path: Mapped[str] = mapped_column(primary_key=True)
     owner_id: Mapped[UserId] = mapped_column(index=True)
@@ -39,3 +45,5 @@ class Media(Base):
     colors: Mapped[list[str]] = mapped_column(default=list)
     is_hidden: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]
+    # When the unreferenced-upload job last found a reference to this image.
+    referenced_at: Mapped[datetime | None]

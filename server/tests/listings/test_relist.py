@@ -1,0 +1,42 @@
+import pytest
+
+from geolda.models.work import WorkStatus
+
+RELISTABLE_STATUSES = {WorkStatus.ENDED, WorkStatus.WITHDRAWN}
+
+
+@pytest.fixture
+def relist_work(seller_client):
+    async def relist_work(work):
+        return (await seller_client.post(f"/works/{work.id}/relist")).json()
+
+    return relist_work
+
+
+@pytest.mark.parametrize("status", sorted(RELISTABLE_STATUSES))
+async def test_relist_copies_work_into_draft(relist_work, create_work, status):
+    work = await create_work(status=status, colors=["blue"])
+
+    draft = await relist_work(work)
+
+    expected = {"status": "draft", "title": work.title, "imagePaths": work.image_paths}
+    assert {name: draft[name] for name in expected} == expected
+
+
+async def test_relist_keeps_source_status(relist_work, create_work, reload_row):
+    work = await create_work(status=WorkStatus.WITHDRAWN)
+
+    await relist_work(work)
+
+    assert (await reload_row(work)).status is WorkStatus.WITHDRAWN
+
+
+async def test_relisted_auction_restarts_from_starting_price(relist_work, create_auction):
+    draft = await relist_work(await create_auction(120_000, status=WorkStatus.ENDED))
+
+    assert (draft["currentPrice"], draft["bidCount"], draft["endsAt"]) == (100_000, 0, None)
+
+
+@pytest.mark.parametrize("status", sorted(set(WorkStatus) - RELISTABLE_STATUSES))
+async def test_other_status_returns_invalid_state(relist_work, create_work, status):
+    assert (await relist_work(await create_work(status=status)))["code"] == "invalidState"
