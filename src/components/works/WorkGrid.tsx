@@ -1,4 +1,6 @@
-import { type ReactElement, useCallback } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,12 +17,17 @@ const SKELETON_COLUMNS = [
   [140, 230, 170],
 ];
 
-type WorkGridProps = Pick<PagedListProps<WorkSummary>, 'query' | 'emptyState' | 'header' | 'ref'> &
+type WorkGridProps = Pick<
+  PagedListProps<WorkSummary>,
+  'query' | 'emptyState' | 'header' | 'refreshControl'
+> &
   Pick<WorkCardProps, 'subtitle'>;
 
 /** The paged two-column masonry grid. */
 export function WorkGrid({ subtitle, ...listProps }: WorkGridProps): ReactElement {
   const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<WorkSummary>>(null);
+  useScrollToTop(listRef);
   const renderItem = useCallback(
     ({ item }: { item: WorkSummary }) => (
       <View style={styles.cell}>
@@ -31,6 +38,7 @@ export function WorkGrid({ subtitle, ...listProps }: WorkGridProps): ReactElemen
   );
   return (
     <PagedList
+      ref={listRef}
       masonry
       numColumns={2}
       horizontalInset={spacing.lg - GAP / 2}

@@ -1,1 +1,10 @@
-export const home = {};
+export const home = {
+  following: 'Following',
+  transactions: 'Transactions',
+  notifications: 'Notifications',
+  endingAuctions: 'Auctions ending soon',
+  newWorks: 'New works',
+  emptyTitle: 'No works yet',
+  emptyMessage: 'Yours could be the first one on the wall.',
+  sellWork: 'Sell a work',
+};

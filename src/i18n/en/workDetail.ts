@@ -1,1 +1,17 @@
-export const workDetail = {};
+export const workDetail = {
+  errorTitle: 'We couldn’t load this work',
+  notFoundTitle: 'This work isn’t available',
+  photo: 'Photo {{position}} of {{total}}',
+  enlargePhoto: 'Enlarge photo {{position}} of {{total}}',
+  previousPhoto: 'Previous photo',
+  nextPhoto: 'Next photo',
+  noPhotos: 'No photos to show',
+  viewOnWall: 'View on a wall',
+  medium: 'Medium',
+  size: 'Size',
+  region: 'Region',
+  readMore: 'Read more',
+  showLess: 'Show less',
+  moreByArtist: 'More by this artist',
+  relatedWorks: 'Related works',
+};

@@ -1,0 +1,140 @@
+import { type ReactElement, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { FilterFieldProps } from './filterForm';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { Field } from '../../components/forms/Field';
+import { FormMoneyField, FormTextField } from '../../components/forms/FormFields';
+import { SegmentedControl } from '../../components/forms/SegmentedControl';
+import { ColorSwatch } from '../../components/works/ColorSwatch';
+import { swatchColors } from '../../constants/swatchColors';
+import { spacing } from '../../constants/theme';
+import { zColor, zSaleType, zSizePreset } from '../../services/api/generated/zod.gen';
+
+export function SaleTypeField({ control }: FilterFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'saleType' });
+  return (
+    <Field label={t('explore.saleType')}>
+      <SegmentedControl
+        label={t('explore.saleType')}
+        options={[
+          { value: '', label: t('explore.all') },
+          ...zSaleType.options.map((value) => ({ value, label: t(`saleTypes.${value}`) })),
+        ]}
+        value={field.value ?? ''}
+        onChange={(saleType) => field.onChange(saleType || null)}
+      />
+    </Field>
+  );
+}
+
+export function PriceRangeField({ control }: FilterFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const renderBound = (bound: 'min' | 'max'): ReactElement => (
+    <FormMoneyField
+      control={control}
+      name={`${bound}Price`}
+      label={t(`explore.${bound}Price`)}
+      placeholder={t(`explore.${bound}Placeholder`)}
+      isLabelHidden
+      isEmphasized={false}
+      returnKeyType="done"
+      style={styles.column}
+    />
+  );
+  return (
+    <Field label={t('explore.price')}>
+      <View style={styles.row}>
+        {renderBound('min')}
+        <AppText aria-hidden style={styles.rangeDash}>
+          –
+        </AppText>
+        {renderBound('max')}
+      </View>
+    </Field>
+  );
+}
+
+export function SizeField({
+  control,
+  hasWallFilter,
+}: FilterFieldProps & { hasWallFilter: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'size' });
+  const [areWallFieldsVisible, setAreWallFieldsVisible] = useState(hasWallFilter);
+  return (
+    <Field label={t('explore.size')}>
+      <View role="radiogroup" aria-label={t('explore.size')} style={styles.presets}>
+        {zSizePreset.options.map((size) => (
+          <Chip
+            key={size}
+            label={t(`explore.sizes.${size}`)}
+            isSelected={size === field.value}
+            onPress={() => field.onChange(size === field.value ? null : size)}
+          />
+        ))}
+      </View>
+      {areWallFieldsVisible ? (
+        <View style={[styles.row, styles.wallFields]}>
+          {(['maxWidth', 'maxHeight'] as const).map((limit) => (
+            <FormTextField
+              key={limit}
+              control={control}
+              name={`${limit}Cm`}
+              label={t(`explore.${limit}`)}
+              suffix="cm"
+              inputMode="numeric"
+              returnKeyType="done"
+              style={styles.column}
+            />
+          ))}
+        </View>
+      ) : (
+        <Button
+          variant="text"
+          size="medium"
+          label={t('explore.fitMyWall')}
+          onPress={() => setAreWallFieldsVisible(true)}
+          style={styles.wallButton}
+        />
+      )}
+    </Field>
+  );
+}
+
+export function ColorField({ control }: FilterFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'color' });
+  return (
+    <Field label={t('explore.color')}>
+      <View role="radiogroup" aria-label={t('explore.color')} style={styles.swatches}>
+        {zColor.options.map((color) => (
+          <View key={color} style={styles.swatchCell}>
+            <ColorSwatch
+              label={t(`explore.colors.${color}`)}
+              color={swatchColors[color]}
+              isSelected={color === field.value}
+              onPress={() => field.onChange(color === field.value ? null : color)}
+            />
+          </View>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  column: { flex: 1 },
+  rangeDash: { marginTop: spacing.md },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  wallButton: { alignSelf: 'flex-start', marginBottom: -spacing.md },
+  wallFields: { marginTop: spacing.sm },
+  swatches: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, marginHorizontal: -spacing.sm },
+  swatchCell: { width: '16.6%', alignItems: 'center' },
+});

@@ -1,0 +1,93 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { expectLastSearch, renderExplore } from '../../../dev/testing/workSearch';
+
+async function pressOption(name: string) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+async function pressLabel(label: string) {
+  await userEvent.press(await screen.findByLabelText(label));
+}
+
+async function fillField(label: string, text: string) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+beforeEach(async () => {
+  await renderExplore();
+  await pressLabel('Filters');
+});
+
+test('Show works searches with the chosen filters', async () => {
+  await pressOption('Auction');
+  await fillField('Minimum price', '40000');
+  await fillField('Maximum price', '₩600,000');
+  await pressOption('40–100 cm');
+  await pressOption('Blue');
+
+  await pressLabel('Show works');
+
+  await expectLastSearch({
+    saleType: 'auction',
+    minPrice: '40000',
+    maxPrice: '600000',
+    size: 'medium',
+    color: 'blue',
+  });
+});
+
+test('Fit my wall searches with a maximum width and height', async () => {
+  await pressLabel('Fit my wall…');
+  await fillField('Maximum width', '120 cm');
+  await fillField('Maximum height', '80');
+
+  await pressLabel('Show works');
+
+  await expectLastSearch({ maxWidthCm: '120', maxHeightCm: '80' });
+});
+
+test('a wall width of 0 shows an error', async () => {
+  await pressLabel('Fit my wall…');
+  await fillField('Maximum width', '0');
+
+  await pressLabel('Show works');
+
+  expect(await screen.findByText('Enter at least 1.')).toBeOnTheScreen();
+});
+
+test('a maximum below the minimum price shows an error', async () => {
+  await fillField('Minimum price', '60000');
+  await fillField('Maximum price', '40000');
+
+  await pressLabel('Show works');
+
+  expect(await screen.findByText('This is below the minimum price.')).toBeOnTheScreen();
+});
+
+test('pressing the selected color deselects it', async () => {
+  await pressOption('Blue');
+
+  await pressOption('Blue');
+
+  expect(screen.getByRole('radio', { name: 'Blue' })).not.toBeChecked();
+});
+
+test('removing a chip keeps the other filters', async () => {
+  await pressOption('Blue');
+  await pressOption('Over 100 cm');
+  await pressLabel('Show works');
+
+  await pressLabel('Remove Blue');
+
+  await expectLastSearch({ size: 'large' });
+});
+
+test('closing without Show works discards the changes', async () => {
+  await pressOption('Blue');
+
+  await pressLabel('Close');
+  await pressLabel('Filters');
+
+  expect(await screen.findByRole('radio', { name: 'Blue' })).not.toBeChecked();
+});

@@ -1,0 +1,51 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useOpenExplore } from './useOpenExplore';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useWorkSearch } from '../../components/works/useWorkSearch';
+import { WorkGrid } from '../../components/works/WorkGrid';
+import { spacing } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRequireAccount } from '../../hooks/useRequireAccount';
+
+/** The grid of new works. `children` are the sections above it. */
+export function HomeFeed({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openExplore = useOpenExplore();
+  const requireAccount = useRequireAccount();
+  const queryClient = useQueryClient();
+  const newWorks = useWorkSearch({ sort: 'newest' });
+  const refreshControl = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
+  return (
+    <WorkGrid
+      query={newWorks}
+      refreshControl={refreshControl}
+      header={
+        <View style={styles.sections}>
+          {children}
+          <SectionHeader
+            title={t('home.newWorks')}
+            onActionPress={() => openExplore({ sort: 'newest' })}
+          />
+        </View>
+      }
+      emptyState={{
+        icon: 'images-outline',
+        title: t('home.emptyTitle'),
+        message: t('home.emptyMessage'),
+        action: {
+          label: t('home.sellWork'),
+          onPress: () =>
+            requireAccount({ action: 'sell' }, () => navigation.navigate('ListingEditor')),
+        },
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ sections: { gap: spacing.md, paddingTop: spacing.md } });

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { radii, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+
+interface PageCounterProps {
+  index: number;
+  count: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function PageCounter({ index, count, style }: PageCounterProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.counter, style]}>
+      <AppText variant="caption" weight="semiBold" color="onOverlay" aria-live="polite">
+        {index + 1} / {count}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  counter: {
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.circle,
+    backgroundColor: colors.overlay,
+  },
+}));

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { WorkStatusPill } from '../../components/works/WorkStatusPill';
+import { spacing } from '../../constants/theme';
+import type { WorkDetail } from '../../services/api/generated';
+import { joinDetails } from '../../utils/format';
+
+export function WorkHeading({ work }: { work: WorkDetail }): ReactElement {
+  const { t } = useTranslation();
+  const subtitle = joinDetails(work.category && t(`categories.${work.category}`), work.year);
+  return (
+    <View style={styles.heading}>
+      {work.status !== 'active' && <WorkStatusPill status={work.status} />}
+      <AppText variant="title" role="heading" selectable>
+        {work.title}
+      </AppText>
+      {subtitle !== '' && (
+        <AppText variant="secondary" color="onSurfaceVariant">
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: spacing.xs } });
