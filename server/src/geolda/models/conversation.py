@@ -1,4 +1,5 @@
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
@@ -24,3 +25,20 @@ class Conversation(Base):
     first_unread_count: Mapped[int] = mapped_column(default=0)
     second_unread_count: Mapped[int] = mapped_column(default=0)
     last_message_at: Mapped[datetime | None]
+
+    @property
+    def member_ids(self) -> list[UUID]:
+        return [self.first_member_id, self.second_member_id]
+
+    def get_counterparty_id(self, member_id: UUID) -> UUID:
+        return self.second_member_id if member_id == self.first_member_id else self.first_member_id
+
+    def get_unread_count(self, member_id: UUID) -> int:
+        is_first_member = member_id == self.first_member_id
+        return self.first_unread_count if is_first_member else self.second_unread_count
+
+    def set_unread_count(self, member_id: UUID, unread_count: int) -> None:
+        if member_id == self.first_member_id:
+            self.first_unread_count = unread_count
+        else:
+            self.second_unread_count = unread_count

@@ -1,6 +1,8 @@
 """Routes published envelopes to the sockets of this worker."""
 
 import asyncio
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 from enum import IntEnum
 from uuid import UUID
@@ -20,8 +22,8 @@ class CloseCode(IntEnum):
 class Subscriber:
     """One socket. `user_id` and `refresh_token_id` are None for a guest."""
 
-    user_id: UUID | None
-    refresh_token_id: UUID | None
+    user_id: UUID | None = None
+    refresh_token_id: UUID | None = None
     topics: set[str] = field(default_factory=set)
     send_queue: asyncio.Queue[str] = field(default_factory=lambda: asyncio.Queue(SEND_QUEUE_SIZE))
     close_code: asyncio.Future[CloseCode] = field(default_factory=asyncio.Future)
@@ -42,15 +44,25 @@ class EventHub:
         self._subscribers: set[Subscriber] = set()
         self._subscribers_by_topic: dict[str, set[Subscriber]] = {}
 
-    def add_subscriber(self, subscriber: Subscriber) -> None:
-        self._subscribers.add(subscriber)
-        if subscriber.user_id is not None:
-            self.add_subscription(subscriber, get_user_topic(subscriber.user_id))
+    @property
+    def subscriber_count(self) -> int:
+        return len(self._subscribers)
 
-    def remove_subscriber(self, subscriber: Subscriber) -> None:
-        self._subscribers.discard(subscriber)
-        for topic in list(subscriber.topics):
-            self.remove_subscription(subscriber, topic)
+    @contextmanager
+    def register_subscriber(self) -> Iterator[Subscriber]:
+        subscriber = Subscriber()
+        self._subscribers.add(subscriber)
+        try:
+            yield subscriber
+        finally:
+            self._subscribers.remove(subscriber)
+            for topic in list(subscriber.topics):
+                self.remove_subscription(subscriber, topic)
+
+    def assign_user(self, subscriber: Subscriber, user_id: UUID, refresh_token_id: UUID) -> None:
+        subscriber.user_id = user_id
+        subscriber.refresh_token_id = refresh_token_id
+        self.add_subscription(subscriber, get_user_topic(user_id))
 
     def add_subscription(self, subscriber: Subscriber, topic: str) -> None:
         subscriber.topics.add(topic)

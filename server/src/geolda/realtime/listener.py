@@ -14,6 +14,8 @@ from geolda.realtime.publisher import NOTIFY_CHANNEL, EventEnvelope, RevocationE
 
 logger = logging.getLogger(__name__)
 
+# Identifies the connection in pg_stat_activity.
+APPLICATION_NAME = "geolda-listener"
 PROBE_INTERVAL_SECONDS = 1
 CONNECTION_TIMEOUT_SECONDS = 10
 
@@ -31,7 +33,11 @@ async def open_listen_connection(database_url: str, hub: EventHub) -> "asyncpg.C
             hub.close_revoked_subscribers(envelope)
 
     try:
-        connection = await asyncpg.connect(database_url, timeout=CONNECTION_TIMEOUT_SECONDS)
+        connection = await asyncpg.connect(
+            database_url,
+            timeout=CONNECTION_TIMEOUT_SECONDS,
+            server_settings={"application_name": APPLICATION_NAME},
+        )
         await connection.add_listener(NOTIFY_CHANNEL, dispatch_payload)
     except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
         raise ConnectionError(f"PostgreSQL at DATABASE_URL is unreachable: {error}") from error

@@ -6,9 +6,16 @@ from uuid import UUID
 from pydantic import Field, RootModel
 
 from geolda.auctions.schemas import OfferNewEvent
+from geolda.chat.schemas import (
+    ConversationUpdatedEvent,
+    MessageAckEvent,
+    MessageNewEvent,
+    MessageSendFrame,
+)
 from geolda.commissions.schemas import CommissionUpdatedEvent
+from geolda.errors import ErrorCode
 from geolda.realtime.events import BadgeUpdateEvent, WorkUpdatedEvent
-from geolda.schemas import ApiModel
+from geolda.schemas import ApiModel, ClientId
 from geolda.transactions.schemas import TransactionUpdatedEvent
 
 
@@ -26,6 +33,22 @@ class WorkUnsubscribeFrame(ApiModel):
     work_id: UUID
 
 
+class FrameReference(ApiModel):
+    """The part of a frame that identifies it in an error, even if the rest is invalid."""
+
+    client_id: ClientId
+
+
+class FrameErrorEvent(ApiModel):
+    """Answers a refused frame, with the codes of ErrorResponse. The socket stays open."""
+
+    type: Literal["error"] = "error"
+    client_id: str | None
+    code: ErrorCode
+    message: str
+    retry_after_seconds: int | None
+
+
 class PongEvent(ApiModel):
     type: Literal["pong"] = "pong"
 
@@ -37,10 +60,14 @@ class WorkSubscribedEvent(ApiModel):
     work_id: UUID
 
 
-ClientFrameType = PingFrame | WorkSubscribeFrame | WorkUnsubscribeFrame
+ClientFrameType = PingFrame | WorkSubscribeFrame | WorkUnsubscribeFrame | MessageSendFrame
 ServerEventType = (
     PongEvent
+    | FrameErrorEvent
     | BadgeUpdateEvent
+    | MessageAckEvent
+    | MessageNewEvent
+    | ConversationUpdatedEvent
     | WorkSubscribedEvent
     | WorkUpdatedEvent
     | OfferNewEvent

@@ -1,0 +1,5 @@
+from geolda.schemas import ApiModel
+
+
+class BlockStatus(ApiModel):
+    is_blocked: bool
