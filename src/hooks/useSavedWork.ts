@@ -31,8 +31,8 @@ export function useSavedWork(workId: string): { isSaved: boolean; toggleSaved():
 
   function applyChange(change: SaveChange): void {
     queryClient.setQueryData(savedIdsOptions.queryKey, (saved) => {
-      const otherIds = saved?.workIds.filter((id) => id !== change.id);
-      return otherIds && { workIds: change.isSaved ? [...otherIds, change.id] : otherIds };
+      const otherIds = saved?.workIds.filter((id) => id !== change.id) ?? [];
+      return { workIds: change.isSaved ? [...otherIds, change.id] : otherIds };
     });
   }
 

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import type { StateViewProps } from '../../components/states/StateView';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRequireAccount } from '../../hooks/useRequireAccount';
+
+/** The next step of an empty state that publishing a work would fill. */
+export function useSellAction(): StateViewProps['action'] {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const requireAccount = useRequireAccount();
+  return {
+    label: t('artists.sellWork'),
+    onPress: () => requireAccount({ action: 'sell' }, () => navigation.navigate('ListingEditor')),
+  };
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Notice } from '../../components/Notice';
+import { WorkGrid } from '../../components/works/WorkGrid';
+import { spacing } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { listSavedWorks } from '../../services/api/generated';
+import { listSavedWorksQueryKey } from '../../services/api/generated/@tanstack/react-query.gen';
+
+export function SavedWorkGrid(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const savedWorks = usePagedQuery({
+    queryKey: listSavedWorksQueryKey(),
+    fetchPage: (cursor, signal) => listSavedWorks({ query: { cursor }, signal }),
+  });
+  return (
+    <WorkGrid
+      query={savedWorks}
+      header={
+        <Notice
+          icon="notifications-outline"
+          message={t('savedWorks.alertHint')}
+          style={styles.hint}
+        />
+      }
+      emptyState={{
+        icon: 'heart-outline',
+        title: t('savedWorks.emptyTitle'),
+        message: t('savedWorks.emptyMessage'),
+        action: {
+          label: t('common.exploreWorks'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
+        },
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { marginHorizontal: spacing.lg, marginVertical: spacing.md },
+});
