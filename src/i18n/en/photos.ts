@@ -1,1 +1,35 @@
-export const photos = {};
+import type { MediaPurpose } from '../../services/api/generated';
+
+export const photos = {
+  label: 'Photos',
+  add: 'Add photo',
+  camera: 'Take a photo',
+  library: 'Choose from library',
+  preparing: 'Preparing photos',
+  pickerFailed: 'We couldn’t get that photo. Please try again.',
+  unreadable: 'A photo couldn’t be opened. It may be damaged or in a format we can’t read.',
+  limitExceeded_one: 'That’s too many photos, so only the first was added.',
+  limitExceeded_other: 'That’s too many photos, so only the first {{count}} were added.',
+  photoLabel: 'Photo {{position}}',
+  cover: 'Cover',
+  makeCover: 'Set as cover',
+  makeCoverLabel: 'Set as cover: photo {{position}}',
+  removeLabel: 'Remove photo {{position}}',
+  retryLabel: 'Retry photo {{position}}',
+  uploading: 'Uploading {{percent}}%',
+  uploadingLabel: 'Uploading photo {{position}}',
+  uploadFailed: 'Upload failed',
+  waitForUploads: 'Wait until every photo has uploaded.',
+  resolveFailedUploads: 'Retry or remove the photos that didn’t upload.',
+  permission: {
+    titles: { camera: 'Allow access to your camera', library: 'Allow access to your photos' },
+    reasons: {
+      work: 'Buyers need to see your work.',
+      avatar: 'Access is needed to set a profile photo.',
+      chat: 'Access is needed to send a photo. Text messages work without it.',
+      commission: 'Reference photos show the artist what you have in mind.',
+    } satisfies Record<MediaPurpose, string>,
+    privacy: 'Geolda uploads only the photos that you choose.',
+    notNow: 'Not now',
+  },
+};

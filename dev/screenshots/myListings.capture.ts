@@ -1,0 +1,63 @@
+import { type CaptureContext, defineCaptures } from './defineCaptures';
+import type { ListingGroup, WorkSummary } from '../../src/services/api/generated';
+
+const LONG_TITLE = 'The Last Light of a Winter Evening over Hyeopjae Beach, Jeju';
+
+async function listOwnWorks({ http }: CaptureContext, group: ListingGroup): Promise<WorkSummary[]> {
+  return (await http.get('/me/listings', { params: { group } })).data.items;
+}
+
+async function createWithdrawnWork({ http, findWork }: CaptureContext): Promise<string> {
+  const { category, medium, region, cover } = await findWork('Surf at Hyeopjae');
+  const body = {
+    category,
+    medium,
+    region,
+    title: LONG_TITLE,
+    imagePaths: [cover?.path],
+    price: 100_000_000,
+  };
+  const { id } = (await http.post('/works', body)).data;
+  await http.post(`/works/${id}/publish`);
+  await http.post(`/works/${id}/withdraw`);
+  return id;
+}
+
+defineCaptures([
+  { name: 'my-listings', login: 'artist', path: 'my-listings', endpoint: /^\/me\/listing/ },
+  {
+    name: 'my-listings-drafts',
+    login: 'artist',
+    async path({ http }) {
+      await http.post('/works', { title: LONG_TITLE });
+      return 'my-listings?tab=draft';
+    },
+  },
+  {
+    name: 'my-listings-ended',
+    login: 'artist',
+    async path(context) {
+      await createWithdrawnWork(context);
+      return 'my-listings?tab=ended';
+    },
+  },
+  { name: 'my-listings-empty', login: 'newUser', path: 'my-listings' },
+  { name: 'my-listings-guest', path: 'my-listings' },
+  {
+    name: 'own-work-withdraw',
+    login: 'artist',
+    path: async ({ findWork }) => `works/${(await findWork('Surf at Hyeopjae')).id}`,
+    interact: (page, text) =>
+      page.getByRole('button', { name: text.listings.owner.withdraw.action }).click(),
+  },
+  {
+    name: 'own-work-withdrawn',
+    login: 'artist',
+    path: async (context) => `works/${await createWithdrawnWork(context)}`,
+  },
+  {
+    name: 'own-work-sold',
+    login: 'artist',
+    path: async (context) => `works/${(await listOwnWorks(context, 'sold'))[0].id}`,
+  },
+]);

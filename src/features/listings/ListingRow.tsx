@@ -1,0 +1,99 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useDeleteDraft } from './useDeleteDraft';
+import { useOpenEditor } from './useOpenEditor';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Thumbnail } from '../../components/RemoteImage';
+import { Touchable } from '../../components/Touchable';
+import { TimeTag } from '../../components/works/TimeTag';
+import { WorkStatusPill } from '../../components/works/WorkStatusPill';
+import { spacing } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { WorkSummary } from '../../services/api/generated';
+import { formatPrice, joinDetails } from '../../utils/format';
+
+function DeleteDraftButton({ draft }: { draft: WorkSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { confirmDeletion, isPending } = useDeleteDraft(draft);
+  return (
+    <IconButton
+      icon="trash-outline"
+      size={20}
+      color="onSurfaceVariant"
+      label={t('listings.list.deleteDraft', { title: draft.title })}
+      isDisabled={isPending}
+      onPress={confirmDeletion}
+    />
+  );
+}
+
+export const ListingRow = memo(function ListingRow({ work }: { work: WorkSummary }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openEditor = useOpenEditor();
+  const isDraft = work.status === 'draft';
+  const hasOfferCount = work.saleType === 'auction' && !isDraft;
+  const details = joinDetails(
+    t(`saleTypes.${work.saleType}`),
+    hasOfferCount ? t('common.offerCount', { count: work.bidCount }) : work.medium,
+  );
+  const price =
+    work.currentPrice === null ? t('listings.list.noPrice') : formatPrice(work.currentPrice);
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        role="link"
+        aria-label={joinDetails(work.title, details, price, t(`workStatuses.${work.status}`))}
+        onPress={() =>
+          isDraft ? openEditor(work.id) : navigation.push('WorkDetail', { workId: work.id })
+        }
+        style={styles.link}
+      >
+        <Thumbnail image={work.cover} size={72} />
+        <View style={styles.text}>
+          <AppText weight="semiBold" numberOfLines={2}>
+            {work.title}
+          </AppText>
+          <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+            {details}
+          </AppText>
+          <View style={styles.priceRow}>
+            <AppText
+              weight={work.currentPrice === null ? 'regular' : 'bold'}
+              color={work.currentPrice === null ? 'onSurfaceVariant' : 'price'}
+            >
+              {price}
+            </AppText>
+            {work.status === 'active' && work.endsAt !== null && <TimeTag endsAt={work.endsAt} />}
+            {work.status !== 'active' && !isDraft && <WorkStatusPill status={work.status} />}
+          </View>
+        </View>
+      </Touchable>
+      {isDraft && <DeleteDraftButton key={work.id} draft={work} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.md },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  text: { flex: 1 },
+  priceRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+  },
+});

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EDITOR_STEPS, type EditorStep, getFieldsToValidate, type SaveMode } from './editorSteps';
+import { createListingValues, createWorkBody, type ListingForm } from './listingForm';
+import { type StepNavigation, useEditorStep } from './useEditorStep';
+import { useListingForm } from './useListingForm';
+import { useSaveListing } from './useSaveListing';
+import { type PhotoUploads, usePhotoUploads } from '../../../components/photos/usePhotoUploads';
+import { useSnackbar } from '../../../context/SnackbarContext';
+import { useUnsavedInputGuard } from '../../../hooks/useUnsavedInputGuard';
+import type { Region, WorkDetail } from '../../../services/api/generated';
+
+const MAXIMUM_PHOTO_COUNT = 10;
+
+export interface ListingEditorState extends StepNavigation {
+  form: ListingForm;
+  uploads: PhotoUploads;
+  isPublished: boolean;
+  hasPhotoError: boolean;
+  /** The mode of the save that is in progress. */
+  pendingMode: SaveMode | undefined;
+  /** Opens `step` if the current one is valid. */
+  continueToStep(step: EditorStep): Promise<void>;
+  /** Saves, or opens the first step that has an error. */
+  submitListing(mode: SaveMode): Promise<void>;
+}
+
+export function useListingEditor(
+  work: WorkDetail | undefined,
+  userRegion: Region,
+): ListingEditorState {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  const steps = useEditorStep();
+  const form = useListingForm(createListingValues(work, userRegion));
+  const uploads = usePhotoUploads({
+    purpose: 'work',
+    maximumCount: MAXIMUM_PHOTO_COUNT,
+    initialImages: work?.images,
+  });
+  const [isPhotoRequired, setIsPhotoRequired] = useState(false);
+  const allowLeaving = useUnsavedInputGuard(form.formState.isDirty || uploads.isDirty);
+  const save = useSaveListing(work, allowLeaving);
+  const hasPhoto = uploads.photos.length > 0 || uploads.picker.isPreparing;
+
+  async function validateStep(step: EditorStep, mode: SaveMode): Promise<boolean> {
+    if (step === 'photos') {
+      setIsPhotoRequired(mode === 'complete');
+      return hasPhoto || mode === 'draft';
+    }
+    const fieldNames = getFieldsToValidate(step, form.getValues(), mode);
+    return (
+      fieldNames.length === 0 || form.trigger(fieldNames, { shouldFocus: step === steps.step })
+    );
+  }
+
+  async function continueToStep(step: EditorStep): Promise<void> {
+    if (await validateStep(steps.step, 'complete')) {
+      steps.setStep(step);
+    }
+  }
+
+  async function submitListing(mode: SaveMode): Promise<void> {
+    form.clearErrors();
+    for (const step of EDITOR_STEPS) {
+      if (!(await validateStep(step, mode))) {
+        steps.setStep(step);
+        return;
+      }
+    }
+    if (uploads.status === 'failed') {
+      steps.setStep('photos');
+      showSnackbar(t('photos.resolveFailedUploads'));
+    } else if (uploads.status === 'uploading') {
+      showSnackbar(t('photos.waitForUploads'));
+    } else {
+      save.mutate({ body: createWorkBody(form.getValues(), uploads.paths), mode });
+    }
+  }
+
+  return {
+    ...steps,
+    form,
+    uploads,
+    isPublished: work?.status === 'active',
+    hasPhotoError: isPhotoRequired && !hasPhoto,
+    pendingMode: save.isPending ? save.variables.mode : undefined,
+    continueToStep,
+    submitListing,
+  };
+}
