@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from starlette.types import Lifespan
 
+from geolda.body_limit import BodyLimitMiddleware
 from geolda.database import Database
 from geolda.emails.sender import EmailSender
 from geolda.error_handlers import register_error_handlers
@@ -34,6 +35,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         generate_unique_id_function=lambda route: to_camel(route.name),
         docs=None,
     )
+    api.add_middleware(BodyLimitMiddleware)
     register_error_handlers(api)
     for router in ROUTERS:
         api.include_router(router)

@@ -11,12 +11,16 @@ MINIMUM_PRICE = 1_000
 MAXIMUM_PRICE = 100_000_000
 
 LINE_BREAK_PATTERN = re.compile(r"\r\n?|[\v\f\x85\u2028\u2029]")
-# No-break, typographic and ideographic spaces, and the blank-looking Hangul fillers.
-SPACE_PATTERN = re.compile(r"[\t\xa0\u2000-\u200a\u202f\u205f\u3000\u3164\uffa0]")
-# Control, zero-width and direction characters. U+200D stays, because emoji sequences need it.
-INVISIBLE_PATTERN = re.compile(
-    r"[\x00-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]"
+# No-break, typographic and ideographic spaces, and the blank-looking Hangul and Braille fillers.
+SPACE_PATTERN = re.compile(
+    r"[\t\xa0\u115f\u1160\u1680\u2000-\u200a\u202f\u205f\u2800\u3000\u3164\uffa0]"
 )
+# Control, zero-width and direction characters, and the placeholder of a pasted inline image.
+INVISIBLE_PATTERN = re.compile(
+    r"[\x00-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]"
+)
+# Emoji sequences and some scripts need the joiners U+200C and U+200D, but only inside the text.
+TRIMMED_CHARACTERS = " \n\u200c\u200d"
 SURROGATE_PATTERN = re.compile(r"[\ud800-\udfff]")
 
 
@@ -41,7 +45,7 @@ def normalize_text(value: object) -> str:
     text = LINE_BREAK_PATTERN.sub("\n", value)
     text = SPACE_PATTERN.sub(" ", text)
     text = INVISIBLE_PATTERN.sub("", text)
-    return unicodedata.normalize("NFC", text).strip()
+    return unicodedata.normalize("NFC", text).strip(TRIMMED_CHARACTERS)
 
 
 def normalize_line(value: object) -> str:

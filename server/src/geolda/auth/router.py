@@ -2,9 +2,10 @@ from fastapi import APIRouter
 
 from geolda import rate_limits
 from geolda.auth import service
-from geolda.auth.schemas import AuthResult, RefreshTokenRequest, SignInRequest, SignUpRequest
+from geolda.auth.schemas import RefreshTokenRequest, SignInRequest, SignUpRequest
 from geolda.dependencies import AppDatabase, AppSettings, ClientIpAddress, RequestSession
 from geolda.rate_limits import enforce_rate_limit
+from geolda.users.schemas import AuthResult
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -33,7 +34,7 @@ async def sign_in(
 ) -> AuthResult:
     await enforce_rate_limit(database, rate_limits.SIGN_IN_BY_IP_ADDRESS, ip_address)
     await enforce_rate_limit(database, rate_limits.SIGN_IN_BY_EMAIL, body.email)
-    return await service.sign_in(session, settings, body)
+    return await service.sign_in(session, database, settings, body)
 
 
 @router.post("/refresh")

@@ -6,7 +6,7 @@ from geolda.clock import get_korean_date
 from geolda.models.region import Region
 from geolda.models.user import Language
 from geolda.schemas import ApiModel, Email
-from geolda.users.schemas import CurrentUser, DisplayName, EnteredPassword, NewPassword
+from geolda.users.schemas import DisplayName, EnteredPassword, NewPassword
 
 
 def reject_future_year(year: int) -> int:
@@ -36,9 +36,3 @@ class SignInRequest(ApiModel):
 
 class RefreshTokenRequest(ApiModel):
     refresh_token: Annotated[str, Field(max_length=200)]
-
-
-class AuthResult(ApiModel):
-    access_token: str
-    refresh_token: str
-    user: CurrentUser

@@ -1,18 +1,20 @@
-from sqlalchemy import select, update
+from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from geolda.auth.schemas import AuthResult, SignInRequest, SignUpRequest
+from geolda.auth.schemas import SignInRequest, SignUpRequest
 from geolda.clock import get_current_time
+from geolda.database import Database
 from geolda.errors import ApiError, ErrorCode
 from geolda.guardian_consent.service import grant_consent
 from geolda.models.refresh_token import RefreshToken
-from geolda.models.user import User, UserStatus
+from geolda.models.user import User
 from geolda.settings import Settings
 from geolda.users import tokens
-from geolda.users.password_hashing import hash_password, verify_password
+from geolda.users.credentials import lock_user_by_password
+from geolda.users.password_hashing import hash_password
 from geolda.users.rules import needs_guardian_consent
-from geolda.users.schemas import CurrentUser
+from geolda.users.schemas import AuthResult, CurrentUser
 
 
 async def sign_up(session: AsyncSession, settings: Settings, request: SignUpRequest) -> AuthResult:
@@ -34,28 +36,18 @@ async def sign_up(session: AsyncSession, settings: Settings, request: SignUpRequ
         raise ApiError(ErrorCode.EMAIL_TAKEN, "email is already registered")
     if request.guardian_consent and needs_guardian_consent(user.birth_year):
         await grant_consent(session, settings, user, request.guardian_email)
-    return issue_tokens(session, settings, user)
+    return tokens.issue_tokens(session, settings, user)
 
 
-async def sign_in(session: AsyncSession, settings: Settings, request: SignInRequest) -> AuthResult:
-    user = await session.scalar(
-        select(User).where(
-            User.email == request.email, User.status != UserStatus.DELETION_REQUESTED
-        )
+async def sign_in(
+    session: AsyncSession, database: Database, settings: Settings, request: SignInRequest
+) -> AuthResult:
+    user = await lock_user_by_password(
+        session, database, User.email == request.email, request.password
     )
-    is_valid = await verify_password(request.password, user.password_hash if user else None)
-    if user is None or not is_valid:
+    if user is None:
         raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
-    return issue_tokens(session, settings, user)
-
-
-def issue_tokens(session: AsyncSession, settings: Settings, user: User) -> AuthResult:
-    token_row, refresh_token = tokens.create_refresh_token(session, user.id)
-    return AuthResult(
-        access_token=tokens.create_access_token(settings, token_row),
-        refresh_token=refresh_token,
-        user=CurrentUser.model_validate(user),
-    )
+    return tokens.issue_tokens(session, settings, user)
 
 
 async def refresh_access_token(

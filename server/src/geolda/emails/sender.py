@@ -7,6 +7,11 @@ import aiosmtplib
 from geolda.settings import SmtpSettings
 
 SMTP_TIMEOUT_SECONDS = 15
+MINIMUM_PERMANENT_FAILURE_CODE = 500
+
+
+class RecipientRefusedError(Exception):
+    """The mail server refused the recipient permanently, so a retry cannot succeed."""
 
 
 class EmailSender(Protocol):
@@ -19,20 +24,30 @@ class SmtpEmailSender:
 
     async def send_email(self, recipient: str, subject: str, body: str) -> None:
         settings = self._settings
+        try:
+            await aiosmtplib.send(
+                self._build_message(recipient, subject, body),
+                recipients=[recipient],
+                hostname=settings.host,
+                port=settings.port,
+                username=settings.username,
+                password=settings.password.get_secret_value() if settings.password else None,
+                use_tls=settings.security == "tls",
+                start_tls=settings.security == "starttls",
+                timeout=SMTP_TIMEOUT_SECONDS,
+            )
+        except aiosmtplib.SMTPRecipientsRefused as error:
+            if error.recipients[0].code >= MINIMUM_PERMANENT_FAILURE_CODE:
+                raise RecipientRefusedError from error
+            raise
+
+    def _build_message(self, recipient: str, subject: str, body: str) -> EmailMessage:
         message = EmailMessage()
-        message["From"] = settings.sender
+        message["From"] = self._settings.sender
         message["To"] = recipient
-        message["Subject"] = subject
+        # "=?" starts an RFC 2047 encoded word, in which a display name could hide a line break.
+        message["Subject"] = subject.replace("=?", "= ?")
         message["Date"] = formatdate()
-        message["Message-ID"] = make_msgid(domain=settings.host)
+        message["Message-ID"] = make_msgid(domain=self._settings.host)
         message.set_content(body)
-        await aiosmtplib.send(
-            message,
-            hostname=settings.host,
-            port=settings.port,
-            username=settings.username,
-            password=settings.password.get_secret_value() if settings.password else None,
-            use_tls=settings.security == "tls",
-            start_tls=settings.security == "starttls",
-            timeout=SMTP_TIMEOUT_SECONDS,
-        )
+        return message

@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from geolda.models.base import Base, CreationTime, PrimaryId
 from geolda.models.region import Region
 
+IS_ACTIVE_ARTIST = text("is_artist AND status = 'active'")
+
 
 class UserRole(StrEnum):
     MEMBER = "member"
@@ -28,6 +30,8 @@ class User(Base):
     """An account. A purge empties the row but keeps it, because transactions reference it."""
 
     __tablename__ = "users"
+    # An UPDATE returns rating_avg instead of expiring it, since an async session cannot lazy-load.
+    __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012
     __table_args__ = (
         CheckConstraint("follower_count >= 0", name="follower_count"),
         CheckConstraint("rating_sum BETWEEN rating_count AND rating_count * 5", name="rating_sum"),
@@ -35,8 +39,15 @@ class User(Base):
         Index(
             "ix_users_popular",
             "follower_count",
+            "recent_sale_count",
             "id",
-            postgresql_where=text("is_artist AND status = 'active'"),
+            postgresql_where=IS_ACTIVE_ARTIST,
+        ),
+        Index(
+            "ix_users_search",
+            text("get_search_tokens(search_text)"),
+            postgresql_using="gin",
+            postgresql_where=IS_ACTIVE_ARTIST,
         ),
         Index(None, "avatar_path", postgresql_where=text("avatar_path IS NOT NULL")),
         Index(
@@ -62,6 +73,9 @@ class User(Base):
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
     disabled_push_categories: Mapped[list[str]] = mapped_column(default=list)
     created_at: Mapped[CreationTime]
+    search_text: Mapped[str] = mapped_column(
+        Computed("lower(normalize(display_name, NFKC))", persisted=True), deferred=True
+    )
 
     birth_year: Mapped[int | None]
     guardian_consent: Mapped[bool] = mapped_column(default=False)
@@ -69,6 +83,8 @@ class User(Base):
     consent_withdrawn_at: Mapped[datetime | None]
 
     follower_count: Mapped[int] = mapped_column(default=0)
+    # Works sold in the last 30 days, the tie-breaker of the popular artists ranking.
+    recent_sale_count: Mapped[int] = mapped_column(default=0)
     rating_sum: Mapped[int] = mapped_column(default=0)
     rating_count: Mapped[int] = mapped_column(default=0)
     rating_avg: Mapped[float | None] = mapped_column(

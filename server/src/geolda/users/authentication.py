@@ -16,16 +16,13 @@ from geolda.errors import ApiError, ErrorCode
 from geolda.models.refresh_token import RefreshToken
 from geolda.models.user import User, UserRole, UserStatus
 from geolda.settings import JWT_ALGORITHM, Settings
-from geolda.users.rules import is_browse_only
+from geolda.users.rules import CAN_SIGN_IN, is_browse_only
 from geolda.users.tokens import ACCESS_TOKEN_AUDIENCE
 
 SELECT_TOKEN_OWNER = (
     select(User.id, User.role, User.status, User.birth_year, User.guardian_consent)
     .join(RefreshToken, RefreshToken.user_id == User.id)
-    .where(
-        RefreshToken.id == bindparam("refresh_token_id"),
-        User.status != UserStatus.DELETION_REQUESTED,
-    )
+    .where(RefreshToken.id == bindparam("refresh_token_id"), CAN_SIGN_IN)
 )
 
 BearerCredentials = Annotated[

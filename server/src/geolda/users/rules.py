@@ -1,4 +1,4 @@
-"""Who needs guardian consent, and who may therefore only browse."""
+"""Who may sign in, who needs guardian consent, and who may therefore only browse."""
 
 from sqlalchemy import Integer, and_, bindparam, or_
 
@@ -6,6 +6,8 @@ from geolda.clock import get_korean_date
 from geolda.models.user import User, UserStatus
 
 CONSENT_AGE = 14
+
+CAN_SIGN_IN = User.status != UserStatus.DELETION_REQUESTED
 
 
 def get_earliest_minor_birth_year() -> int:

@@ -70,6 +70,12 @@ class CurrentUser(AvatarOwner):
         return rules.is_browse_only(self.birth_year, self.guardian_consent)
 
 
+class AuthResult(ApiModel):
+    access_token: str
+    refresh_token: str
+    user: CurrentUser
+
+
 class ProfileUpdate(ApiModel):
     """An omitted or null field keeps its value, but `avatarPath: null` removes the avatar."""
 

@@ -8,9 +8,9 @@ from geolda.errors import ApiError, ErrorCode, NotFoundError
 from geolda.media.queries import require_owned_media
 from geolda.models.block import Block
 from geolda.models.media import MediaPurpose
-from geolda.models.user import User
+from geolda.models.user import User, UserRole
 from geolda.users.authentication import Viewer, require_active_viewer
-from geolda.users.rules import CAN_TRADE
+from geolda.users.rules import CAN_SIGN_IN, CAN_TRADE
 from geolda.users.schemas import CurrentUser, ProfileUpdate
 
 SELECT_RECIPIENT = select(
@@ -40,6 +40,13 @@ async def update_profile(
     if "avatar_path" in update.model_fields_set:
         user.avatar_path = update.avatar_path
     return CurrentUser.model_validate(user)
+
+
+async def grant_moderator_role(session: AsyncSession, email: str) -> None:
+    user = await session.scalar(select(User).where(User.email == email, CAN_SIGN_IN))
+    if user is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"no account has email={email}")
+    user.role = UserRole.MODERATOR
 
 
 async def require_reachable_user(

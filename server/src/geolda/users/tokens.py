@@ -14,8 +14,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from geolda.clock import get_current_time
 from geolda.models.refresh_token import RefreshToken
+from geolda.models.user import User
 from geolda.realtime.publisher import RevocationEnvelope, queue_envelope
 from geolda.settings import JWT_ALGORITHM, Settings
+from geolda.users.schemas import AuthResult, CurrentUser
 
 ACCESS_TOKEN_AUDIENCE = "access"
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
@@ -49,6 +51,15 @@ def create_access_token(settings: Settings, refresh_token: RefreshToken) -> str:
         "exp": issued_at + ACCESS_TOKEN_LIFETIME,
     }
     return jwt.encode(claims, settings.jwt_key, JWT_ALGORITHM)
+
+
+def issue_tokens(session: AsyncSession, settings: Settings, user: User) -> AuthResult:
+    token_row, refresh_token = create_refresh_token(session, user.id)
+    return AuthResult(
+        access_token=create_access_token(settings, token_row),
+        refresh_token=refresh_token,
+        user=CurrentUser.model_validate(user),
+    )
 
 
 async def revoke_refresh_tokens(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:

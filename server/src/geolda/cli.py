@@ -1,0 +1,95 @@
+"""Runs and administers the Geolda server. Settings come from the environment."""
+
+import argparse
+import asyncio
+from collections.abc import Sequence
+
+import uvicorn
+from pydantic import ValidationError
+from pydantic_settings import BaseSettings
+from sqlalchemy.exc import DBAPIError
+
+from geolda.database import Database
+from geolda.errors import ApiError
+from geolda.log_config import LOG_CONFIG
+from geolda.schemas import normalize_line
+from geolda.server_options import UVICORN_OPTIONS
+from geolda.settings import DatabaseSettings, Settings, SmtpSettings
+from geolda.users.service import grant_moderator_role
+
+
+def list_invalid_variables(settings_type: type[BaseSettings]) -> list[str]:
+    try:
+        settings_type()
+    except ValidationError as error:
+        prefix = settings_type.model_config["env_prefix"]
+        return [
+            f"{prefix}{str(details['loc'][0]).upper()}: {details['msg']}"
+            for details in error.errors()
+        ]
+    return []
+
+
+def require_settings(*settings_types: type[BaseSettings]) -> None:
+    messages = [
+        message
+        for settings_type in settings_types
+        for message in list_invalid_variables(settings_type)
+    ]
+    if messages:
+        raise SystemExit("\n  ".join(["Missing or invalid environment variables:", *messages]))
+
+
+def run_server(host: str, port: int, worker_count: int) -> None:
+    require_settings(Settings, SmtpSettings)
+    uvicorn.run(
+        "geolda.main:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=worker_count,
+        log_config=LOG_CONFIG,
+        **UVICORN_OPTIONS,
+    )
+
+
+async def grant_moderator(email: str) -> None:
+    require_settings(DatabaseSettings)
+    database = Database(DatabaseSettings().database_url)
+    try:
+        async with database.begin_transaction() as session:
+            await grant_moderator_role(session, normalize_line(email).lower())
+    except ApiError as error:
+        raise SystemExit(error.body.message) from error
+    except (OSError, DBAPIError) as error:
+        raise SystemExit(f"the query to PostgreSQL at DATABASE_URL failed: {error}") from error
+    finally:
+        await database.close_connections()
+    print(f"Granted role=moderator to email={email}")
+
+
+def create_parser() -> argparse.ArgumentParser:
+    parser = argparse.ArgumentParser(prog="geolda", description=__doc__)
+    commands = parser.add_subparsers(dest="command", required=True)
+
+    serve_parser = commands.add_parser("serve", help="run the API, the WebSocket and the jobs")
+    serve_parser.add_argument("--host", default="127.0.0.1", help="default: %(default)s")
+    serve_parser.add_argument("--port", type=int, default=8000, help="default: %(default)s")
+    serve_parser.add_argument("--workers", type=int, default=1, help="default: %(default)s")
+
+    grant_parser = commands.add_parser("grant-moderator", help="give an account the moderator role")
+    grant_parser.add_argument("email", metavar="EMAIL", help="the email of an existing account")
+    return parser
+
+
+def main(command_line: Sequence[str] | None = None) -> None:
+    parser = create_parser()
+    arguments = parser.parse_args(command_line)
+    if arguments.command == "grant-moderator":
+        asyncio.run(grant_moderator(arguments.email))
+    elif arguments.workers < 1:
+        parser.error(f"--workers={arguments.workers} must be at least 1")
+    elif not 0 <= arguments.port <= 65535:
+        parser.error(f"--port={arguments.port} must be from 0 to 65535")
+    else:
+        run_server(arguments.host, arguments.port, arguments.workers)
