@@ -1,0 +1,73 @@
+import { t } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BidStatusPill } from './BidStatusPill';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Thumbnail } from '../../components/RemoteImage';
+import { Touchable } from '../../components/Touchable';
+import { TimeTag } from '../../components/works/TimeTag';
+import { spacing } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { MyOfferItem } from '../../services/api/generated';
+import { formatPrice } from '../../utils/format';
+
+function getOfferDetail(item: MyOfferItem): string {
+  if (item.maximumAmount !== null) {
+    return t('auctions.maximum.value', { price: formatPrice(item.maximumAmount) });
+  }
+  if (item.offerAmount !== item.currentPrice) {
+    return t('auctions.myOffers.ownOffer', { price: formatPrice(item.offerAmount) });
+  }
+  return t('common.offerCount', { count: item.bidCount });
+}
+
+export function MyOfferRow({ item }: { item: MyOfferItem }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Touchable role="link" onPress={() => navigation.push('WorkDetail', { workId: item.id })}>
+      <Card style={styles.card}>
+        <View style={styles.statusRow}>
+          <BidStatusPill status={item.bidStatus} />
+          {item.status === 'active' && item.endsAt !== null ? (
+            <TimeTag endsAt={item.endsAt} />
+          ) : (
+            <AppText variant="secondary" color="onSurfaceVariant">
+              {t(`workStatuses.${item.status}`)}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.workRow}>
+          <Thumbnail image={item.cover} size={64} />
+          <View style={styles.text}>
+            <AppText weight="semiBold" numberOfLines={2}>
+              {item.title}
+            </AppText>
+            <AppText variant="heading" color={item.bidStatus === 'lost' ? 'onSurface' : 'price'}>
+              {formatPrice(item.currentPrice ?? item.offerAmount)}
+            </AppText>
+            <AppText variant="secondary" color="onSurfaceVariant">
+              {getOfferDetail(item)}
+            </AppText>
+          </View>
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, marginTop: spacing.md, padding: spacing.md },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  workRow: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1 },
+});
