@@ -1,3 +1,23 @@
 from fastapi import APIRouter
 
+from geolda.dependencies import AppDatabase, AppSettings, RequestSession
+from geolda.guardian_consent import pages, service
+from geolda.guardian_consent.schemas import GuardianConsentRequest
+from geolda.rate_limits import EMAIL_BY_RECIPIENT, enforce_rate_limit
+from geolda.users.authentication import SignedInViewer
+from geolda.users.schemas import CurrentUser
+
 router = APIRouter(tags=["guardianConsent"])
+router.include_router(pages.router)
+
+
+@router.put("/me/guardian-consent")
+async def add_guardian_consent(
+    session: RequestSession,
+    database: AppDatabase,
+    settings: AppSettings,
+    viewer: SignedInViewer,
+    body: GuardianConsentRequest,
+) -> CurrentUser:
+    await enforce_rate_limit(database, EMAIL_BY_RECIPIENT, body.guardian_email)
+    return await service.add_consent(session, settings, viewer.id, body.guardian_email)

@@ -1,0 +1,32 @@
+"""Signed tokens in the emailed links that can close an account."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from geolda.clock import get_current_time
+from geolda.models.user import User
+from geolda.settings import JWT_ALGORITHM, Settings
+
+
+def create_link_token(
+    settings: Settings, audience: str, user_id: UUID, lifetime: timedelta | None
+) -> str:
+    """With lifetime=None the token does not expire."""
+    claims: dict[str, object] = {"sub": str(user_id), "aud": audience}
+    if lifetime is not None:
+        claims["exp"] = get_current_time() + lifetime
+    return jwt.encode(claims, settings.jwt_key, JWT_ALGORITHM)
+
+
+async def find_token_owner(
+    session: AsyncSession, settings: Settings, audience: str, token: str
+) -> User | None:
+    """Return None if `token` is malformed, expired or for another audience."""
+    try:
+        claims = jwt.decode(token, settings.jwt_key, [JWT_ALGORITHM], audience=audience)
+    except jwt.InvalidTokenError:
+        return None
+    return await session.get(User, UUID(claims["sub"]))
