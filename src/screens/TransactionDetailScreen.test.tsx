@@ -1,0 +1,121 @@
+import { screen } from '@testing-library/react-native';
+
+import { fakeServer, NETWORK_FAILURE } from '../../dev/testing/fakeServer';
+import { createUserSummary } from '../../dev/testing/fixtures';
+import { pressButton } from '../../dev/testing/pressButton';
+import { emitServerEvent, renderApp, setOnline } from '../../dev/testing/renderApp';
+import {
+  COMPLETED_FIELDS,
+  createRating,
+  createTransaction,
+  PROMISED_FIELDS,
+  SELLER_VIEW,
+  serveTransaction,
+} from '../../dev/testing/tradeFixtures';
+import type { TransactionDetail } from '../services/api/generated';
+
+const CANCEL_ROUTE = 'POST /transactions/transaction-1/cancel';
+
+async function renderTransaction(overrides: Partial<TransactionDetail> = {}) {
+  serveTransaction(overrides);
+  await renderApp('transactions/transaction-1');
+  await screen.findByText('₩50,000');
+}
+
+async function cancelWithSuggestedReason() {
+  await renderTransaction(PROMISED_FIELDS);
+  await pressButton('Cancel');
+  await pressButton('I changed my mind');
+  await pressButton('Cancel the trade');
+}
+
+test.each([
+  ['promise', 'Promise', 'Promise the sale', 'Promised. Arrange payment and delivery in chat.'],
+  ['decline', 'Decline', 'Decline request', 'You declined the request.'],
+  ['complete', 'Mark completed', 'Yes, it’s completed', 'Marked completed.'],
+] as const)('a confirmed %s reports success', async (action, label, confirmLabel, message) => {
+  fakeServer.setRoute(`POST /transactions/transaction-1/${action}`, () => createTransaction());
+  await renderTransaction({ ...SELLER_VIEW, allowedActions: [action] });
+
+  await pressButton(label);
+  await pressButton(confirmLabel);
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('cancelling without a reason shows the field error', async () => {
+  await renderTransaction();
+  await pressButton('Cancel request');
+
+  await pressButton('Cancel the trade');
+
+  expect(await screen.findByText('This is required.')).toBeOnTheScreen();
+});
+
+test('cancelling sends the chosen reason', async () => {
+  fakeServer.setRoute(CANCEL_ROUTE, () => createTransaction());
+
+  await cancelWithSuggestedReason();
+
+  await screen.findByText('The trade was cancelled.');
+  expect(fakeServer.getRequests(CANCEL_ROUTE)[0]?.body).toEqual({ reason: 'I changed my mind' });
+});
+
+test('a failed cancellation keeps the reason', async () => {
+  fakeServer.setRoute(CANCEL_ROUTE, () => NETWORK_FAILURE);
+
+  await cancelWithSuggestedReason();
+
+  await screen.findByText('Check your connection and try again.');
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('I changed my mind');
+});
+
+test('transaction.updated refetches the timeline', async () => {
+  await renderTransaction();
+  serveTransaction(PROMISED_FIELDS);
+
+  await emitServerEvent({ type: 'transaction.updated', transactionId: 'transaction-1' });
+
+  expect(await screen.findByText('Sea Studio promised the sale')).toBeOnTheScreen();
+});
+
+test('an open transaction shows the safety notice', async () => {
+  await renderTransaction(PROMISED_FIELDS);
+
+  expect(screen.getByText(/records your agreement only/)).toBeOnTheScreen();
+});
+
+test('a quote above the budget is pointed out to the buyer', async () => {
+  await renderTransaction({ ...PROMISED_FIELDS, origin: 'commission', commissionBudget: 40_000 });
+
+  expect(screen.getByText(/₩10,000 above your budget of ₩40,000/)).toBeOnTheScreen();
+});
+
+test('a completed transaction shows the received rating', async () => {
+  await renderTransaction({ ...COMPLETED_FIELDS, receivedRating: createRating() });
+
+  expect(screen.getByText('Well packed')).toBeOnTheScreen();
+});
+
+test('a deleted counterparty cannot be messaged', async () => {
+  const counterparty = createUserSummary({ displayName: null, isDeleted: true });
+  await renderTransaction({ ...COMPLETED_FIELDS, work: null, counterparty, allowedActions: [] });
+
+  expect(screen.getByText('Deleted member')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Message' })).toBeNull();
+});
+
+test('going offline disables the actions with a reason', async () => {
+  await renderTransaction(PROMISED_FIELDS);
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Mark completed' })).toBeDisabled();
+  expect(screen.getByText('You’re offline. Reconnect to do this.')).toBeOnTheScreen();
+});
+
+test('an unknown transaction shows the not-found state', async () => {
+  await renderApp('transactions/unknown');
+
+  expect(await screen.findByText('This transaction isn’t available')).toBeOnTheScreen();
+});
