@@ -1,5 +1,7 @@
 import type { ClientFrame, ServerEvent } from '../../src/services/api/generated';
 
+type FrameOfType<Type> = Extract<ClientFrame, { type: Type }>;
+
 /** Opens at once, records what the app sends, and lets a test play the server's side. */
 export class FakeWebSocket extends EventTarget {
   static instances: FakeWebSocket[] = [];
@@ -12,6 +14,12 @@ export class FakeWebSocket extends EventTarget {
       throw new Error('the app has no open socket');
     }
     return socket;
+  }
+
+  static getSentFrames<Type extends ClientFrame['type']>(type: Type): FrameOfType<Type>[] {
+    return FakeWebSocket.instances
+      .flatMap((socket) => socket.sentFrames)
+      .filter((frame): frame is FrameOfType<Type> => frame.type === type);
   }
 
   constructor(

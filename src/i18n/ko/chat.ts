@@ -1,4 +1,32 @@
 import type { chat as english } from '../en/chat';
 import type { Translation } from '../types';
 
-export const chat: Translation<typeof english> = {};
+export const chat: Translation<typeof english> = {
+  title: '채팅',
+  guestTitle: '로그인하고 메시지를 확인하세요',
+  errorTitle: '메시지를 불러오지 못했어요',
+  emptyTitle: '아직 메시지가 없어요',
+  emptyMessage: '작가에게 작품에 대해 물어보세요. 대화가 여기에 모여요.',
+  notFoundTitle: '찾을 수 없는 회원이에요',
+  firstMessageTitle: '{{name}} 님에게 인사해 보세요',
+  firstMessageHint: '작품이나 크기, 배송에 대해 물어볼 수 있어요.',
+  offlineBanner: '다시 연결되면 메시지를 보내요.',
+  safetyNotice: '걸다는 거래 약속만 기록해요. 결제와 배송은 여기에서 직접 정해 주세요.',
+  you: '나',
+  unreadCount: '안 읽은 메시지 {{count, number}}개',
+  photo: '사진',
+  sending: '보내는 중…',
+  notSent: '전송 실패',
+  placeholder: '메시지',
+  send: '보내기',
+  attachPhoto: '사진 첨부',
+  photoNotStored: '사진을 첨부하지 못했어요. 저장 공간을 확보하고 다시 시도해 주세요.',
+  tooLong: '메시지가 너무 길어요. {{count, number}}자 / {{limit, number}}자',
+  viewProfile: '프로필 보기',
+  reportUser: '회원 신고',
+  reportMessage: '메시지 신고',
+  copyText: '복사',
+  copied: '복사했어요.',
+  deleteTitle: '이 메시지를 삭제할까요?',
+  deleteMessage: '아직 보내지 않은 메시지예요. 삭제하면 되돌릴 수 없어요.',
+};

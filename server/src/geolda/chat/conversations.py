@@ -72,7 +72,7 @@ async def get_conversation(
 async def open_conversation(
     session: AsyncSession, sender_id: UUID, recipient_id: UUID
 ) -> ConversationReference:
-    """Return an existing conversation even after a block, so that a resend is still deduplicated."""
+    """Return an existing conversation even after a block, so that a resend is acknowledged."""
     member_ids = sorted([sender_id, recipient_id])
     parameters = {"viewer_id": sender_id, "counterparty_id": recipient_id}
     conversation_id = await session.scalar(SELECT_CONVERSATION_ID, parameters)
