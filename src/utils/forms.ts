@@ -5,7 +5,8 @@ import type { z } from 'zod';
 
 import { formatPrice } from './format';
 import { normalizeText } from './text';
-import { getErrorResponse } from '../services/api/errors';
+import { getErrorMessage, getErrorResponse } from '../services/api/errors';
+import type { ErrorCode } from '../services/api/generated';
 
 const PRICE_FIELD_PATTERN = /price|amount|increment|budget/i;
 
@@ -53,16 +54,28 @@ export function createFormResolver<Input extends FieldValues, Output>(
   return (values, context, options) => resolveValues(normalizeValues(values), context, options);
 }
 
-/** Shows a 422's errors under their fields. Returns false if it names no field of this form. */
+/**
+ * Shows a refusal under its field: the one in `fieldByErrorCode`, or those that a 422 names.
+ * Returns false if it concerns no field of this form.
+ */
 export function applyFieldErrors<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   error: unknown,
+  fieldByErrorCode: Partial<Record<ErrorCode, Path<Input>>> = {},
 ): boolean {
-  const fieldErrors = (getErrorResponse(error)?.fields ?? []).filter(
-    ({ field }) => field in form.getValues(),
-  );
+  const response = getErrorResponse(error);
+  const refusedField = response && fieldByErrorCode[response.code];
+  if (refusedField) {
+    form.setError(refusedField, { message: getErrorMessage(error) }, { shouldFocus: true });
+    return true;
+  }
+  const fieldErrors = (response?.fields ?? []).filter(({ field }) => field in form.getValues());
   for (const { field } of fieldErrors) {
-    form.setError(field as Path<Input>, { message: t('validation.invalid') });
+    form.setError(
+      field as Path<Input>,
+      { message: t('validation.invalid') },
+      { shouldFocus: true },
+    );
   }
   return fieldErrors.length > 0;
 }

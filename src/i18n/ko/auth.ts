@@ -1,4 +1,70 @@
 import type { auth as english } from '../en/auth';
 import type { Translation } from '../types';
 
-export const auth: Translation<typeof english> = {};
+export const auth: Translation<typeof english> = {
+  email: '이메일',
+  emailPlaceholder: 'name@example.com',
+  password: '비밀번호',
+  newPassword: '새 비밀번호',
+  passwordHint: '{{minimumLength}}자 이상이면 어떤 문자든 쓸 수 있어요.',
+  forgotPassword: '비밀번호 찾기',
+  createAccount: '회원가입',
+  signIn: {
+    title: '걸다에 로그인',
+    titles: {
+      follow: '로그인하고 {{name}} 님을 팔로우하세요',
+      message: '로그인하고 {{name}} 님과 대화하세요',
+      commission: '로그인하고 {{name}} 님에게 의뢰하세요',
+      request: '로그인하고 구매를 요청하세요',
+      offer: '로그인하고 입찰하세요',
+      save: '로그인하고 작품을 찜하세요',
+      sell: '로그인하고 작품을 판매하세요',
+      report: '신고하려면 로그인하세요',
+      block: '{{name}} 님을 차단하려면 로그인하세요',
+    },
+    unnamedArtist: '작가',
+    expired: '로그아웃되었어요. 계속하려면 다시 로그인해 주세요.',
+    success: '로그인했어요.',
+  },
+  signUp: {
+    birthYear: '태어난 해',
+    birthYearPlaceholder: '연도 4자리',
+    birthYearHint:
+      '만 14세 이상만 비워 둘 수 있어요. 다른 사람에게는 보이지 않고, 나중에 바꿀 수 없어요.',
+    birthYearInvalid: '태어난 해를 2008처럼 입력해 주세요.',
+    guardianTitle: '보호자에게 허락을 받아 주세요',
+    guardianMessage:
+      '작품을 사고팔거나 대화하려면 허락이 필요해요. 먼저 가입해서 둘러보고 나중에 허락을 받아도 돼요.',
+    guardianConsent: '보호자가 허락했어요',
+    guardianEmail: '보호자 이메일',
+    guardianEmailHint: '보호자에게 안내 메일을 보내 드려요.',
+    guardianEmailIsOwn: '내 이메일 말고 보호자의 이메일을 입력해 주세요.',
+    rulesNote: '가입하면 커뮤니티 규칙에 동의하게 돼요.',
+    rulesLink: '규칙과 개인정보 안내 보기',
+    submit: '가입하기',
+    success: '걸다에 오신 것을 환영해요!',
+  },
+  reset: {
+    title: '비밀번호 재설정',
+    emailHeading: '비밀번호를 잊으셨나요?',
+    emailMessage: '가입한 이메일로 6자리 코드를 보내 드릴게요.',
+    sendCode: '코드 받기',
+    codeHeading: '이메일을 확인해 주세요',
+    codeMessage: '{{email}} 계정이 있다면 곧 코드가 도착해요. 15분 안에 입력해 주세요.',
+    code: '6자리 코드',
+    codeHint: '메일이 오지 않으면 스팸함을 확인해 주세요.',
+    codeInvalid: '메일에 있는 숫자 6자리를 입력해 주세요.',
+    resendCode: '코드 다시 받기',
+    codeResent: '새 코드를 보냈어요. 이전 코드는 쓸 수 없어요.',
+    changeEmail: '다른 이메일 입력',
+    submit: '새 비밀번호 저장',
+    success: '비밀번호를 바꾸고 로그인했어요.',
+  },
+  change: {
+    title: '비밀번호 변경',
+    guestTitle: '비밀번호를 바꾸려면 로그인하세요',
+    currentPassword: '현재 비밀번호',
+    otherDevices: '이 휴대폰은 로그인이 유지되고, 다른 기기는 모두 로그아웃돼요.',
+    success: '비밀번호를 바꿨어요.',
+  },
+};

@@ -1,4 +1,50 @@
 import type { myPage as english } from '../en/myPage';
 import type { Translation } from '../types';
 
-export const myPage: Translation<typeof english> = {};
+export const myPage: Translation<typeof english> = {
+  guestTitle: '걸다에 어서 오세요',
+  profileErrorTitle: '프로필을 불러오지 못했어요',
+  shortcuts: {
+    transactions: '거래',
+    transactionsDetail: '구매와 판매',
+    pendingRequests: '답변 대기 {{count, number}}건',
+    offers: '내 입찰',
+    offersDetail: '참여한 경매',
+    leadingAuctions: '최고가 {{count, number}}건',
+    following: '팔로잉',
+    artistCount: '작가 {{count, number}}명',
+    saved: '찜한 작품',
+    workCount: '작품 {{count, number}}점',
+  },
+  artistProfile: '내 작가 프로필',
+  adminReports: '신고 관리',
+  notificationSettings: '알림 설정',
+  blockedUsers: '차단한 회원',
+  account: '계정 및 데이터',
+  help: '도움말',
+  appearance: '화면 모드',
+  appearances: { system: '시스템 설정', light: '라이트', dark: '다크' },
+  language: '언어',
+  languages: { system: '시스템 설정', en: 'English', ko: '한국어' },
+  signOut: {
+    label: '로그아웃',
+    title: '로그아웃할까요?',
+    message: '아직 보내지 못한 메시지는 이 휴대폰에서 지워져요.',
+    success: '로그아웃했어요.',
+  },
+  profile: {
+    title: '프로필 수정',
+    guestTitle: '프로필을 수정하려면 로그인하세요',
+    changePhoto: '사진 바꾸기',
+    removePhoto: '사진 삭제',
+    displayName: '활동명',
+    displayNameHint: '모두에게 보여요. 별명도 좋아요.',
+    region: '지역',
+    regionPlaceholder: '지역 선택',
+    bio: '소개',
+    bioPlaceholder: '어떤 작품을 만들거나 모으시나요?',
+    artist: '작가 프로필',
+    artistDescription: '작가 검색과 순위에 나와요. 작품을 올리면 자동으로 켜져요.',
+    success: '프로필을 저장했어요.',
+  },
+};

@@ -9,7 +9,7 @@ import type { Credentials, TokenStore } from '../device/types';
 const EXPIRY_MARGIN_MS = 30_000;
 
 export interface SessionState {
-  /** `expired` is a guest whose refresh token the server refused. */
+  /** `expired` is a guest whose tokens the server refused. */
   status: 'loading' | 'guest' | 'expired' | 'signedIn';
   userId: string | null;
 }
@@ -47,6 +47,10 @@ export class Session {
   }
 
   async signIn({ accessToken, refreshToken, user }: AuthResult): Promise<void> {
+    // A deep link can open Sign in while another account's data is on the device.
+    if (this.credentials) {
+      await this.signOut();
+    }
     const credentials = { userId: user.id, refreshToken };
     await this.tokenStore.writeCredentials(credentials);
     this.credentials = credentials;
@@ -56,11 +60,15 @@ export class Session {
 
   async signOut(): Promise<void> {
     const refreshToken = this.credentials?.refreshToken;
-    await this.endSession('guest');
     if (refreshToken) {
       // Signing out must work offline, so a failed revocation is ignored.
       void signOut({ body: { refreshToken }, throwOnError: false });
     }
+    await this.endSession('guest');
+  }
+
+  async expireSession(): Promise<void> {
+    await this.endSession('expired');
   }
 
   /** Resolves to null for a guest. Concurrent callers share one refresh. */
@@ -94,7 +102,7 @@ export class Session {
       return this.accessToken.value;
     }
     if (getErrorStatus(result) === 401) {
-      await this.endSession('expired');
+      await this.expireSession();
     }
     throw result;
   }
@@ -106,8 +114,7 @@ export class Session {
     // `loading` unmounts every screen, so none can write account data during the deletion.
     this.state.setValue({ status: 'loading', userId: null });
     try {
-      await this.tokenStore.deleteCredentials();
-      await this.deleteAccountData();
+      await this.tokenStore.deleteCredentials().finally(this.deleteAccountData);
     } finally {
       this.state.setValue({ status, userId: null });
     }

@@ -34,7 +34,11 @@ function createSessionAdapter(apiUrl: string, session: Session): AxiosAdapter {
         }
       });
     } catch (error) {
-      if (!canRetry || getErrorStatus(error) !== 401) {
+      if (getErrorStatus(error) !== 401) {
+        throw error;
+      }
+      if (!canRetry) {
+        await session.expireSession();
         throw error;
       }
       session.discardAccessToken(accessToken);

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CurrentPasswordField, NewPasswordField } from './CredentialFields';
+import { Button } from '../../components/Button';
+import { FormLayout } from '../../components/forms/FormLayout';
+import { BottomBar } from '../../components/layout/BottomBar';
+import { Notice } from '../../components/Notice';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCurrentUser } from '../../hooks/useSession';
+import { useUnsavedInputGuard } from '../../hooks/useUnsavedInputGuard';
+import { changePasswordMutation } from '../../services/api/generated/@tanstack/react-query.gen';
+import { zPasswordChangeRequest } from '../../services/api/generated/zod.gen';
+import { applyFieldErrors, createFormResolver } from '../../utils/forms';
+
+export function ChangePasswordForm(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const email = useCurrentUser()?.email;
+  const form = useForm({
+    resolver: createFormResolver(zPasswordChangeRequest),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+  const allowLeaving = useUnsavedInputGuard(form.formState.isDirty);
+  const { mutate, isPending } = useApiMutation({
+    ...changePasswordMutation(),
+    successMessage: t('auth.change.success'),
+    handleError: (error) => applyFieldErrors(form, error, { wrongPassword: 'currentPassword' }),
+    onSuccess: allowLeaving,
+  });
+  const submitForm = form.handleSubmit((body) =>
+    mutate({ body }, { onSuccess: navigation.goBack }),
+  );
+
+  return (
+    <FormLayout
+      footer={
+        <BottomBar>
+          <Button
+            label={t('auth.change.title')}
+            needsConnection
+            isLoading={isPending}
+            onPress={submitForm}
+          />
+        </BottomBar>
+      }
+    >
+      <CurrentPasswordField
+        control={form.control}
+        name="currentPassword"
+        label={t('auth.change.currentPassword')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="newPassword"
+        label={t('auth.newPassword')}
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      <Notice icon="shield-checkmark-outline" message={t('auth.change.otherDevices')} />
+      <Button
+        variant="text"
+        size="medium"
+        label={t('auth.forgotPassword')}
+        onPress={() => navigation.navigate('ResetPassword', { email })}
+      />
+    </FormLayout>
+  );
+}
