@@ -6,3 +6,6 @@ input,
 textarea {
   outline: none;
 }
+textarea {
+  field-sizing: content;
+}

@@ -54,6 +54,7 @@ const DEFAULT_RESPONDERS: Record<string, Responder> = {
     unreadNotificationCount: 0,
     unreadMessageCount: 0,
     pendingRequestCount: 0,
+    pendingCommissionCount: 0,
   }),
   'GET /me/summary': (): ActivitySummary => ({
     leadingAuctionCount: 0,

@@ -19,3 +19,5 @@ jest.mock('react-native-reanimated', () => ({
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ useLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
+jest.mock('expo-image-picker', () => jest.requireActual('./photoMocks').fakeImagePicker);
+jest.mock('expo-image-manipulator', () => jest.requireActual('./photoMocks').fakeImageManipulator);

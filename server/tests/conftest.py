@@ -1,11 +1,13 @@
 from geolda.users.password_hashing import PASSWORD_CONTEXT
 
 pytest_plugins = [
+    "tests.support.account_closure",
     "tests.support.application",
+    "tests.support.chat",
     "tests.support.database",
     "tests.support.events",
     "tests.support.factories",
-    "tests.support.chat",
+    "tests.support.trades",
     "tests.support.websockets",
 ]
 

@@ -9,7 +9,7 @@ import { useBottomInset } from './layout/useBottomInset';
 import { QueryFallback } from './states/QueryView';
 import { StateView, type StateViewProps } from './states/StateView';
 import { spacing } from '../constants/theme';
-import type { PagedQuery } from '../hooks/usePagedQuery';
+import { loadNextPage, type PagedQuery } from '../hooks/usePagedQuery';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 
 export interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
@@ -39,6 +39,8 @@ export function PagedList<Item>({
   const paddingBottom = useBottomInset();
   const scrollProps = {
     refreshControl,
+    onScroll: listProps.onScroll,
+    scrollEventThrottle: 16,
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
   } as const;
@@ -56,21 +58,11 @@ export function PagedList<Item>({
     );
   }
 
-  async function loadNextPage(): Promise<void> {
-    if (query.isRefetching) {
-      // Joins the running refetch, which fetchNextPage would otherwise cancel.
-      await query.refetch({ cancelRefetch: false });
-    }
-    if (query.hasNextPage) {
-      await query.fetchNextPage({ cancelRefetch: false });
-    }
-  }
-
   return (
     <FlashList
       {...scrollProps}
       data={query.data}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: horizontalInset, paddingBottom }}
@@ -84,7 +76,7 @@ export function PagedList<Item>({
               variant="tinted"
               size="small"
               label={t('states.retryNextPage')}
-              onPress={loadNextPage}
+              onPress={() => loadNextPage(query)}
             />
           )}
         </View>

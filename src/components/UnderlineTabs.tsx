@@ -1,27 +1,36 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
-import type { SelectionProps } from './forms/options';
+import { CountBadge } from './CountBadge';
+import type { Option, SelectionProps } from './forms/options';
 import { Touchable } from './Touchable';
 import { spacing } from '../constants/theme';
 import { createThemedStyles } from '../context/ThemeContext';
+
+interface UnderlineTabsProps<Value> extends SelectionProps<Value> {
+  options: (Option<Value> & { badgeCount?: number })[];
+}
 
 export function UnderlineTabs<Value extends string>({
   options,
   value,
   onChange,
-}: SelectionProps<Value>): ReactElement {
+}: UnderlineTabsProps<Value>): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.tabs}>
       {options.map((option) => {
+        const { label, badgeCount = 0 } = option;
         const isSelected = option.value === value;
         return (
           <Touchable
             key={option.value}
             role="tab"
             aria-selected={isSelected}
+            aria-label={badgeCount > 0 ? t('common.labelWithBadge', { label, badgeCount }) : label}
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
@@ -29,9 +38,11 @@ export function UnderlineTabs<Value extends string>({
               weight="semiBold"
               color={isSelected ? 'primary' : 'onSurfaceVariant'}
               isCentered
+              style={styles.label}
             >
-              {option.label}
+              {label}
             </AppText>
+            <CountBadge count={badgeCount} style={styles.badge} />
           </Touchable>
         );
       })}
@@ -50,10 +61,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     flexShrink: 1,
     minHeight: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderBottomWidth: 3,
     borderColor: colors.transparent,
   },
+  label: { flexShrink: 1 },
+  badge: { alignSelf: 'center' },
   selectedTab: { borderColor: colors.primary },
 }));

@@ -3,6 +3,7 @@ export const ACCOUNT_KEY_PREFIX = 'account.';
 
 export const storageKeys = {
   preferences: 'preferences',
+  photoPickerScreen: `${ACCOUNT_KEY_PREFIX}photoPickerScreen`,
   queryCache: `${ACCOUNT_KEY_PREFIX}queryCache`,
   recentSearches: `${ACCOUNT_KEY_PREFIX}recentSearches`,
   recentlyViewedWorks: `${ACCOUNT_KEY_PREFIX}recentlyViewedWorks`,

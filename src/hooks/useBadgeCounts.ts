@@ -8,6 +8,7 @@ const ZERO_COUNTS: BadgeCounts = {
   unreadNotificationCount: 0,
   unreadMessageCount: 0,
   pendingRequestCount: 0,
+  pendingCommissionCount: 0,
 };
 
 export function useBadgeCounts(): BadgeCounts {

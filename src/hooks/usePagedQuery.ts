@@ -48,3 +48,13 @@ export function usePagedQuery<Item>({
     subscribed: isFocused,
   });
 }
+
+export async function loadNextPage(query: PagedQuery<unknown>): Promise<void> {
+  if (query.isRefetching) {
+    // Joins the running refetch, which fetchNextPage would otherwise cancel.
+    await query.refetch({ cancelRefetch: false });
+  }
+  if (query.hasNextPage) {
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+}

@@ -27,6 +27,7 @@ export function useRealtimeConnection(): void {
         void measureClockOffset();
       }
     });
+    void measureClockOffset();
     realtime.openConnection();
     return () => {
       unsubscribe();

@@ -8,6 +8,7 @@ import type { RootStackParams } from './types';
 import { createNavigationTheme } from '../constants/libraryThemes';
 import { useTheme } from '../context/ThemeContext';
 import { SendQueueProvider } from '../features/chat/SendQueueProvider';
+import { useLanguageSync } from '../features/notifications/useLanguageSync';
 import { usePushRegistration } from '../features/notifications/usePushRegistration';
 import { useRealtimeConnection } from '../hooks/useRealtimeConnection';
 
@@ -15,6 +16,7 @@ import { useRealtimeConnection } from '../hooks/useRealtimeConnection';
 function BackgroundTasks(): null {
   useRealtimeConnection();
   usePushRegistration();
+  useLanguageSync();
   return null;
 }
 

@@ -13,11 +13,12 @@ def upgrade() -> None:
         CREATE FUNCTION get_search_tokens(source text) RETURNS text[]
         LANGUAGE sql IMMUTABLE STRICT
         RETURN (
-            SELECT coalesce(array_agg(DISTINCT token COLLATE "C"), '{}')
-            FROM generate_series(1, length(source)) AS start_index,
-                 LATERAL (VALUES (substr(source, start_index, 1)), (substr(source, start_index, 2)))
-                     AS tokens (token)
-            WHERE strpos(token, ' ') = 0
+            SELECT array_remove(letters, ' ') || ARRAY(
+                SELECT letter || next_letter
+                FROM (SELECT unnest(letters) AS letter, unnest(letters[2:]) AS next_letter) AS pairs
+                WHERE letter <> ' ' AND next_letter <> ' '
+            )
+            FROM string_to_array(source, NULL) AS letters
         )
     """)
 

@@ -62,7 +62,7 @@ class Database:
 async def lock_row(session: AsyncSession, model: type[Entity], row_id: UUID) -> Entity:
     """Re-read a row under FOR NO KEY UPDATE.
 
-    Lock order: works, commissions, transactions, conversations, users; within a table, by ID.
+    Lock order: reports, works, commissions, transactions, conversations, users; each by ID.
     """
     entity = await session.get(
         model, row_id, with_for_update={"key_share": True}, populate_existing=True

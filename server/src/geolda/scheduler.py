@@ -5,7 +5,7 @@ import logging
 from collections.abc import Awaitable, Callable
 from contextlib import suppress
 from datetime import UTC
-from uuid import UUID
+from typing import TypeVar
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import Select
@@ -15,6 +15,8 @@ from geolda.clock import get_current_time
 from geolda.database import Database
 
 logger = logging.getLogger(__name__)
+
+ItemId = TypeVar("ItemId")
 
 
 class Scheduler:
@@ -45,13 +47,15 @@ class Scheduler:
         self._scheduler.start()
 
     def stop_jobs(self) -> None:
+        # shutdown() is deferred by one loop iteration; the pause keeps a job from starting in it.
+        self._scheduler.pause()
         self._scheduler.shutdown()
 
 
 async def process_due_items(
     database: Database,
-    due_ids: Select[UUID],
-    process_item: Callable[[AsyncSession, UUID], Awaitable[None]],
+    due_ids: Select[ItemId],
+    process_item: Callable[[AsyncSession, ItemId], Awaitable[None]],
 ) -> None:
     """Process each ID in its own transaction, so that one failure does not stop the others.
 

@@ -59,15 +59,15 @@ export function SkeletonLines(): ReactElement {
   );
 }
 
-/** A list of rows that start with an avatar or a thumbnail. */
-export function RowListSkeleton({ leading }: { leading: 'avatar' | 'thumbnail' }): ReactElement {
+/** A list of rows that may start with an avatar or a thumbnail. */
+export function RowListSkeleton({ leading }: { leading?: 'avatar' | 'thumbnail' }): ReactElement {
   const styles = useStyles();
   const [size, radius] = leading === 'avatar' ? [52, radii.circle] : [72, radii.thumbnail];
   return (
     <SkeletonGroup>
       {Array.from({ length: 6 }, (_, index) => (
         <View key={index} style={styles.row}>
-          <SkeletonBlock width={size} height={size} radius={radius} />
+          {leading && <SkeletonBlock width={size} height={size} radius={radius} />}
           <SkeletonLines />
         </View>
       ))}

@@ -49,6 +49,7 @@ export const notifications = {
     permissionOff: 'Alerts are off for Geolda on this phone.',
     turnOn: 'Turn on alerts',
   },
+  accountChannel: 'Account',
   categories: {
     messages: { label: 'Messages', description: 'New chat messages' },
     transactions: {

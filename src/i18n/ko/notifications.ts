@@ -51,6 +51,7 @@ export const notifications: Translation<typeof english> = {
     permissionOff: '이 휴대폰에서 걸다 알림이 꺼져 있어요.',
     turnOn: '알림 켜기',
   },
+  accountChannel: '계정',
   categories: {
     messages: { label: '메시지', description: '새 채팅 메시지' },
     transactions: {

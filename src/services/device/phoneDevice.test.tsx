@@ -1,0 +1,63 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform, Share, Text } from 'react-native';
+
+import { createPhoneDevice } from './phoneDevice';
+
+jest.mock('@sentry/react-native', () => ({ init: jest.fn() }));
+jest.mock('expo-notifications', () => ({}));
+jest.mock('react-native-keychain', () => ({}));
+jest.mock('react-native-pager-view', () => 'PagerView');
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: async () => ({ granted: false }),
+  requestMediaLibraryPermissionsAsync: async () => ({ granted: true }),
+}));
+
+const { Pager, DatePicker, requestPhotoPermission, shareLink } = createPhoneDevice();
+
+test.each([
+  ['camera', false],
+  ['library', true],
+])('requests the %s permission separately', async (source, expected) => {
+  expect(await requestPhotoPermission(source)).toBe(expected);
+});
+
+test('shares the URL in the field that the platform reads', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+  await shareLink('Moon Jar', 'https://geolda.example/share/works/1');
+
+  const [content] = share.mock.lastCall;
+  expect(Platform.OS === 'ios' ? content.url : content.message).toContain('/share/works/1');
+});
+
+test('Pager reports the selected index', () => {
+  const onIndexChange = jest.fn();
+  render(
+    <Pager initialIndex={0} onIndexChange={onIndexChange}>
+      {[<Text key="front">Front</Text>, <Text key="back">Back</Text>]}
+    </Pager>,
+  );
+
+  fireEvent(screen.root, 'pageSelected', { nativeEvent: { position: 1 } });
+
+  expect(onIndexChange).toHaveBeenCalledWith(1);
+});
+
+test('DatePicker reports the selected date', () => {
+  const onSelect = jest.fn();
+  const selectedDate = new Date(2030, 0, 15);
+  render(
+    <DatePicker
+      title="Deadline"
+      value={new Date()}
+      minimumDate={new Date()}
+      onSelect={onSelect}
+      onDismiss={jest.fn()}
+    />,
+  );
+
+  fireEvent(screen.getByLabelText('Deadline'), 'valueChange', {}, selectedDate);
+
+  expect(onSelect).toHaveBeenCalledWith(selectedDate);
+});
