@@ -43,7 +43,9 @@ async def wait_until_healthy(server: ServerProcess) -> None:
 
 
 @asynccontextmanager
-async def run_server_process(settings: Settings) -> AsyncIterator[ServerProcess]:
+async def run_server_process(
+    settings: Settings, module_name: str = "dev.main"
+) -> AsyncIterator[ServerProcess]:
     """Yield one healthy worker, with its jobs running, and stop it on exit."""
     port = find_free_port()
     environment = {
@@ -54,7 +56,7 @@ async def run_server_process(settings: Settings) -> AsyncIterator[ServerProcess]
         "MEDIA_DIRECTORY": str(settings.media_directory),
     }
     process = await asyncio.create_subprocess_exec(
-        *[sys.executable, "-m", "dev.main", "--no-seed", "--no-reload"],
+        *[sys.executable, "-m", module_name, "--no-seed", "--no-reload"],
         cwd=SERVER_DIRECTORY,
         env=os.environ | environment,
         stdin=DEVNULL,
