@@ -69,6 +69,12 @@ test('an own draft has no Save, Share or Report', async () => {
   expect(screen.queryByLabelText(/^(Save Surf at Hyeopjae|Share|Report)$/)).toBeNull();
 });
 
+test('an own fixed-price work shows its price', async () => {
+  await renderWork({ isOwnWork: true, allowedActions: ['edit', 'withdraw'] });
+
+  expect(screen.getByText('₩50,000')).toBeOnTheScreen();
+});
+
 test('More by this artist omits the open work', async () => {
   fakeServer.setRoute('GET /artists/artist-1/works', () =>
     createPage([createWork(), createWork({ id: 'work-2', title: 'Barley Wind' })]),

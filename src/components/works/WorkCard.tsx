@@ -18,6 +18,8 @@ import { Touchable } from '../Touchable';
 
 const MINIMUM_FRAME_RATIO = 0.55;
 const MAXIMUM_FRAME_RATIO = 2;
+// From this many characters on, a full-size price does not fit beside the heart at 320 dp.
+const LONG_PRICE_LENGTH = 11;
 
 export interface WorkCardProps {
   work: WorkSummary;
@@ -87,7 +89,7 @@ export const WorkCard = memo(function WorkCard({
             color="price"
             numberOfLines={1}
             adjustsFontSizeToFit
-            style={styles.price}
+            style={[styles.price, price.length >= LONG_PRICE_LENGTH && styles.longPrice]}
           >
             {price}
           </AppText>
@@ -108,5 +110,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   text: { padding: 10 },
   title: { fontSize: 14, lineHeight: 20 },
   price: { marginTop: spacing.xs, marginRight: spacing.xl },
+  longPrice: { fontSize: 13 },
   saveButton: { position: 'absolute', right: -2, bottom: -1 },
 }));

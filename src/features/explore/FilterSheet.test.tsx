@@ -1,13 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '../../../dev/testing/pressButton';
 import { expectLastSearch, renderExplore } from '../../../dev/testing/workSearch';
 
 async function pressOption(name: string) {
   await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
-async function pressLabel(label: string) {
-  await userEvent.press(await screen.findByLabelText(label));
 }
 
 async function fillField(label: string, text: string) {
@@ -16,7 +13,7 @@ async function fillField(label: string, text: string) {
 
 beforeEach(async () => {
   await renderExplore();
-  await pressLabel('Filters');
+  await pressButton('Filters');
 });
 
 test('Show works searches with the chosen filters', async () => {
@@ -26,7 +23,7 @@ test('Show works searches with the chosen filters', async () => {
   await pressOption('40–100 cm');
   await pressOption('Blue');
 
-  await pressLabel('Show works');
+  await pressButton('Show works');
 
   await expectLastSearch({
     saleType: 'auction',
@@ -38,20 +35,20 @@ test('Show works searches with the chosen filters', async () => {
 });
 
 test('Fit my wall searches with a maximum width and height', async () => {
-  await pressLabel('Fit my wall…');
+  await pressButton('Fit my wall…');
   await fillField('Maximum width', '120 cm');
   await fillField('Maximum height', '80');
 
-  await pressLabel('Show works');
+  await pressButton('Show works');
 
   await expectLastSearch({ maxWidthCm: '120', maxHeightCm: '80' });
 });
 
 test('a wall width of 0 shows an error', async () => {
-  await pressLabel('Fit my wall…');
+  await pressButton('Fit my wall…');
   await fillField('Maximum width', '0');
 
-  await pressLabel('Show works');
+  await pressButton('Show works');
 
   expect(await screen.findByText('Enter at least 1.')).toBeOnTheScreen();
 });
@@ -60,7 +57,7 @@ test('a maximum below the minimum price shows an error', async () => {
   await fillField('Minimum price', '60000');
   await fillField('Maximum price', '40000');
 
-  await pressLabel('Show works');
+  await pressButton('Show works');
 
   expect(await screen.findByText('This is below the minimum price.')).toBeOnTheScreen();
 });
@@ -76,9 +73,9 @@ test('pressing the selected color deselects it', async () => {
 test('removing a chip keeps the other filters', async () => {
   await pressOption('Blue');
   await pressOption('Over 100 cm');
-  await pressLabel('Show works');
+  await pressButton('Show works');
 
-  await pressLabel('Remove Blue');
+  await pressButton('Remove Blue');
 
   await expectLastSearch({ size: 'large' });
 });
@@ -86,8 +83,8 @@ test('removing a chip keeps the other filters', async () => {
 test('closing without Show works discards the changes', async () => {
   await pressOption('Blue');
 
-  await pressLabel('Close');
-  await pressLabel('Filters');
+  await pressButton('Close');
+  await pressButton('Filters');
 
   expect(await screen.findByRole('radio', { name: 'Blue' })).not.toBeChecked();
 });

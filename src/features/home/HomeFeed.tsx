@@ -28,10 +28,12 @@ export function HomeFeed({ children }: PropsWithChildren): ReactElement {
       header={
         <View style={styles.sections}>
           {children}
-          <SectionHeader
-            title={t('home.newWorks')}
-            onActionPress={() => openExplore({ sort: 'newest' })}
-          />
+          {(newWorks.isLoading || Boolean(newWorks.data?.length)) && (
+            <SectionHeader
+              title={t('home.newWorks')}
+              onActionPress={() => openExplore({ sort: 'newest' })}
+            />
+          )}
         </View>
       }
       emptyState={{

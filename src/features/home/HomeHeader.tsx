@@ -41,9 +41,7 @@ function HeaderActions(): ReactElement {
         icon="receipt-outline"
         label={t('home.transactions')}
         badgeCount={pendingRequestCount}
-        onPress={() =>
-          navigation.navigate('Transactions', { tab: pendingRequestCount ? 'selling' : 'buying' })
-        }
+        onPress={() => navigation.navigate('Transactions')}
       />
       <IconButton
         icon="notifications-outline"

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isWorkPublic } from './visibility';
 import { IconButton } from '../../components/IconButton';
 import { SaveButton } from '../../components/works/SaveButton';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useRequireAccount } from '../../hooks/useRequireAccount';
+import { useOpenReport } from '../../hooks/useOpenReport';
 import type { WorkDetail } from '../../services/api/generated';
 
 interface WorkHeaderActionsProps {
@@ -15,11 +14,10 @@ interface WorkHeaderActionsProps {
 
 export function WorkHeaderActions({ work, onShare }: WorkHeaderActionsProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const requireAccount = useRequireAccount();
+  const openReport = useOpenReport();
 
-  function openReport(): void {
-    navigation.navigate('Report', {
+  function reportWork(): void {
+    openReport({
       targetType: 'work',
       targetId: work.id,
       title: work.title,
@@ -34,11 +32,7 @@ export function WorkHeaderActions({ work, onShare }: WorkHeaderActionsProps): Re
         <IconButton icon="share-outline" label={t('common.share')} onPress={() => onShare(work)} />
       )}
       {work.allowedActions.includes('report') && (
-        <IconButton
-          icon="flag-outline"
-          label={t('common.report')}
-          onPress={() => requireAccount({ action: 'report' }, openReport)}
-        />
+        <IconButton icon="flag-outline" label={t('common.report')} onPress={reportWork} />
       )}
     </>
   );

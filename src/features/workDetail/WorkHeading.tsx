@@ -6,11 +6,13 @@ import { AppText } from '../../components/AppText';
 import { WorkStatusPill } from '../../components/works/WorkStatusPill';
 import { spacing } from '../../constants/theme';
 import type { WorkDetail } from '../../services/api/generated';
-import { joinDetails } from '../../utils/format';
+import { formatPrice, joinDetails } from '../../utils/format';
 
 export function WorkHeading({ work }: { work: WorkDetail }): ReactElement {
   const { t } = useTranslation();
   const subtitle = joinDetails(work.category && t(`categories.${work.category}`), work.year);
+  // Other viewers see the price beside the purchase button.
+  const price = work.isOwnWork && work.saleType === 'fixed' ? work.price : null;
   return (
     <View style={styles.heading}>
       {work.status !== 'active' && <WorkStatusPill status={work.status} />}
@@ -20,6 +22,11 @@ export function WorkHeading({ work }: { work: WorkDetail }): ReactElement {
       {subtitle !== '' && (
         <AppText variant="secondary" color="onSurfaceVariant">
           {subtitle}
+        </AppText>
+      )}
+      {price !== null && (
+        <AppText variant="price" color="price">
+          {formatPrice(price)}
         </AppText>
       )}
     </View>
