@@ -4,6 +4,8 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
+from geolda.artists.service import follow_artist
+from geolda.errors import ApiError
 from geolda.models.follow import Follow
 from geolda.models.user import UserStatus
 
@@ -67,6 +69,14 @@ async def test_concurrent_mutual_follows_both_succeed(buyer_client, seller_clien
     )
 
     assert [response.status_code for response in responses] == [204, 204]
+
+
+async def test_follower_hidden_after_authentication_is_refused(database, buyer, seller, update_row):
+    await update_row(buyer, status=UserStatus.HIDDEN)
+
+    async with database.begin_transaction() as session:
+        with pytest.raises(ApiError, match="is not active"):
+            await follow_artist(session, buyer.id, seller.id)
 
 
 async def test_follow_of_own_account_returns_self_action(seller_client, seller):
