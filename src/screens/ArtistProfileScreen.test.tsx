@@ -3,16 +3,13 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { serveArtist } from '../../dev/testing/artistFixtures';
 import { FakeFailure, fakeServer, NETWORK_FAILURE } from '../../dev/testing/fakeServer';
 import { createCurrentUser } from '../../dev/testing/fixtures';
+import { pressButton } from '../../dev/testing/pressButton';
 import { renderApp, setOnline } from '../../dev/testing/renderApp';
 
 const PATH = 'artists/artist-1';
 const FOLLOW_ROUTE = 'PUT /artists/artist-1/follow';
 const FOLLOW_LABEL = 'Follow Sea Studio';
 const UNFOLLOW_LABEL = 'Following Sea Studio. Unfollow';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 beforeEach(() => serveArtist());
 

@@ -14,9 +14,8 @@ import { useArtistWorks } from '../features/artists/useArtistLists';
 import { useBlockAction } from '../features/blocks/useBlockAction';
 import { ReviewList } from '../features/ratings/ReviewList';
 import { useShare } from '../features/sharing/useShare';
-import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useOpenReport } from '../hooks/useOpenReport';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
-import { useRequireAccount } from '../hooks/useRequireAccount';
 import { useScreenQuery } from '../hooks/useScreenQuery';
 import { useSessionState } from '../hooks/useSession';
 import type { ScreenProps } from '../navigation/types';
@@ -34,20 +33,17 @@ interface ToolbarActionsProps {
 
 function ProfileMenu({ artist, isOverlay }: ToolbarActionsProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const requireAccount = useRequireAccount();
+  const openReport = useOpenReport();
   const blockAction = useBlockAction(artist);
   const [isOpen, setIsOpen] = useState(false);
 
   function reportUser(): void {
-    requireAccount({ action: 'report' }, () =>
-      navigation.navigate('Report', {
-        targetType: 'user',
-        targetId: artist.id,
-        title: artist.displayName,
-        imageUrl: artist.avatarUrl ?? undefined,
-      }),
-    );
+    openReport({
+      targetType: 'user',
+      targetId: artist.id,
+      title: artist.displayName,
+      imageUrl: artist.avatarUrl ?? undefined,
+    });
   }
 
   return (

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createArtist } from '../../dev/testing/artistFixtures';
 import { fakeServer } from '../../dev/testing/fakeServer';
 import { createPage } from '../../dev/testing/fixtures';
+import { pressButton } from '../../dev/testing/pressButton';
 import { renderApp } from '../../dev/testing/renderApp';
 import type { ArtistWithLatestWork } from '../services/api/generated';
 
@@ -37,8 +38,8 @@ test('a confirmed unfollow removes the artist', async () => {
   fakeServer.setRoute('DELETE /artists/artist-1/follow', () => serveFollowedArtists([]));
   await renderApp('following');
 
-  await userEvent.press(await screen.findByRole('button', { name: /^Following Sea Studio/ }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Unfollow' }));
+  await pressButton(/^Following Sea Studio/);
+  await pressButton('Unfollow');
 
   expect(await screen.findByText('You aren’t following anyone yet')).toBeOnTheScreen();
 });
@@ -47,7 +48,7 @@ test('the empty state opens Explore', async () => {
   serveFollowedArtists([]);
   await renderApp('following');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Explore works' }));
+  await pressButton('Explore works');
 
   expect(await screen.findByRole('tab', { name: 'Explore', selected: true })).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createArtist, serveArtist } from '../../dev/testing/artistFixtures';
 import { FakeFailure, fakeServer } from '../../dev/testing/fakeServer';
 import { createPage } from '../../dev/testing/fixtures';
+import { pressButton } from '../../dev/testing/pressButton';
 import { renderApp } from '../../dev/testing/renderApp';
 
 function serveRanking() {
@@ -42,7 +43,7 @@ test('See all on Home opens the ranking', async () => {
   serveRanking();
   await renderApp('');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'See all: Popular artists' }));
+  await pressButton('See all: Popular artists');
 
   expect(await screen.findByLabelText('Number 1')).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { serveArtist } from '../../../dev/testing/artistFixtures';
 import { fakeServer, NETWORK_FAILURE } from '../../../dev/testing/fakeServer';
 import { createWork } from '../../../dev/testing/fixtures';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 beforeEach(() => {
@@ -17,7 +18,7 @@ test.each([
   fakeServer.setRoute('GET /config', () => ({ publicUrl: 'https://geolda.example' }));
   const { device } = await renderApp(path, { user: null });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await pressButton('Share');
 
   await waitFor(() =>
     expect(device.shareLink).toHaveBeenCalledWith(title, `https://geolda.example/share/${path}`),
@@ -28,7 +29,7 @@ test('Share shows the error when the config cannot be loaded', async () => {
   fakeServer.setRoute('GET /config', () => NETWORK_FAILURE);
   await renderApp('artists/artist-1');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await pressButton('Share');
 
   expect(await screen.findByText('Check your connection and try again.')).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ const EYE_LEVEL_CM = 155;
 const SOFA_CLEARANCE_CM = 20;
 const FOREGROUND_HEIGHT_RATIO = 0.14;
 /** In dp, because the dimension labels keep their size when the scene zooms out. */
-const LABEL_MARGIN = { side: 72, top: 48 };
+const LABEL_MARGIN = { side: 80, top: 48 };
 
 export type Size = Pick<LayoutRectangle, 'width' | 'height'>;
 

@@ -12,6 +12,7 @@ export const artists = {
   },
   popular: {
     title: 'Popular artists',
+    viewer: 'You',
     rank: 'Number {{rank}}',
     errorTitle: 'We couldn’t load the artists',
     emptyTitle: 'No artists yet',

@@ -15,6 +15,7 @@ export const artists: Translation<typeof english> = {
   },
   popular: {
     title: '인기 작가',
+    viewer: '나',
     rank: '{{rank}}위',
     errorTitle: '작가를 불러오지 못했어요',
     emptyTitle: '아직 작가가 없어요',

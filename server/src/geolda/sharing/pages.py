@@ -34,6 +34,20 @@ def render_not_found_page(language: Language) -> HTMLResponse:
     )
 
 
+def render_share_page(
+    template_name: str, settings: Settings, language: Language, **context: object
+) -> HTMLResponse:
+    return render_page(
+        template_name,
+        language,
+        HTTPStatus.OK,
+        text=TEXT_BY_LANGUAGE[language],
+        public_url=settings.public_url,
+        format_price=format_price,
+        **context,
+    )
+
+
 async def render_work_page(
     session: AsyncSession, settings: Settings, language: Language, link_id: str
 ) -> HTMLResponse:
@@ -41,14 +55,8 @@ async def render_work_page(
         work = await get_work_detail(session, parse_link_id(link_id), viewer_id=None)
     except NotFoundError:
         return render_not_found_page(language)
-    return render_page(
-        "sharing/work.html",
-        language,
-        text=TEXT_BY_LANGUAGE[language],
-        public_url=settings.public_url,
-        format_price=format_price,
-        time_zone=KOREAN_TIME_ZONE,
-        work=work,
+    return render_share_page(
+        "sharing/work.html", settings, language, time_zone=KOREAN_TIME_ZONE, work=work
     )
 
 
@@ -60,12 +68,10 @@ async def render_artist_page(
     except NotFoundError:
         return render_not_found_page(language)
     works = await ARTIST_WORKS.fetch_page(session, cursor=None, artist_id=artist.id)
-    return render_page(
+    return render_share_page(
         "sharing/artist.html",
+        settings,
         language,
-        text=TEXT_BY_LANGUAGE[language],
-        public_url=settings.public_url,
-        format_price=format_price,
         artist=artist,
         works=works.items[:ARTIST_PAGE_WORK_COUNT],
     )

@@ -40,7 +40,7 @@ TEXT_BY_LANGUAGE = {
         "rating": "평점",
         "latest_works": "최근 작품",
         "not_found_title": "볼 수 없는 내용이에요",
-        "not_found_message": "삭제되었거나 숨겨졌을 수 있어요. 링크가 잘리지 않았는지도 확인해 주세요.",
+        "not_found_message": "삭제되었거나 숨겨졌거나, 링크가 잘렸을 수 있어요.",
         "explore_works": "Geolda에서 작품 둘러보기",
     },
 }
