@@ -67,7 +67,7 @@ test('an edited price shows on Work Detail', async ({ openApp, signUp }) => {
 test('a drawing with a transparent background is stored on white', async ({ openApp, signUp }) => {
   const page = await openApp('editor', await signUp('Sea Studio'));
   const dataUrl = await page.evaluate(() => document.createElement('canvas').toDataURL());
-  const buffer = Buffer.from(dataUrl.split(',')[1], 'base64');
+  const buffer = Buffer.from(dataUrl.replace(/^.*,/, ''), 'base64');
   await page.getByRole('button', { name: 'Add photo' }).click();
   const uploadResponse = page.waitForResponse('**/media');
 

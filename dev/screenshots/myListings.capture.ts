@@ -1,11 +1,6 @@
 import { type CaptureContext, defineCaptures } from './defineCaptures';
-import type { ListingGroup, WorkSummary } from '../../src/services/api/generated';
 
 const LONG_TITLE = 'The Last Light of a Winter Evening over Hyeopjae Beach, Jeju';
-
-async function listOwnWorks({ http }: CaptureContext, group: ListingGroup): Promise<WorkSummary[]> {
-  return (await http.get('/me/listings', { params: { group } })).data.items;
-}
 
 async function createWithdrawnWork({ http, findWork }: CaptureContext): Promise<string> {
   const { category, medium, region, cover } = await findWork('Surf at Hyeopjae');
@@ -58,6 +53,7 @@ defineCaptures([
   {
     name: 'own-work-sold',
     login: 'artist',
-    path: async (context) => `works/${(await listOwnWorks(context, 'sold'))[0].id}`,
+    path: async ({ http }) =>
+      `works/${(await http.get('/me/listings?group=sold')).data.items[0].id}`,
   },
 ]);

@@ -44,7 +44,7 @@ export async function chooseCategory(category: string): Promise<void> {
   if (Platform.OS === 'ios') {
     await pressButton(/^Category/);
   }
-  fireEvent(screen.UNSAFE_getAllByProps({ prompt: 'Category' })[0], 'valueChange', category);
+  fireEvent(screen.UNSAFE_getByProps({ prompt: 'Category' }), 'valueChange', category);
   if (Platform.OS === 'ios') {
     await pressButton('Done');
   }
@@ -57,5 +57,5 @@ export async function addPhoto(source = 'Choose from library'): Promise<void> {
 
 export async function findRequestBody(route: string): Promise<unknown> {
   await waitFor(() => expect(fakeServer.getRequests(route)).not.toEqual([]));
-  return fakeServer.getRequests(route)[0].body;
+  return fakeServer.getRequests(route)[0]?.body;
 }

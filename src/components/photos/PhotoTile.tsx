@@ -45,7 +45,7 @@ export function PhotoTile({
         accessible
         accessibilityLabel={t('photos.photoLabel', { position })}
         source={{ uri: photo.uri }}
-        style={StyleSheet.absoluteFill}
+        style={styles.image}
       />
       <UploadOverlay
         {...{ photo, position, isCompact }}
@@ -75,15 +75,9 @@ export function PhotoTile({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tile: {
-    aspectRatio: 1,
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderRadius: radii.card,
-    borderColor: colors.outlineVariant,
-    // The server flattens a transparent image on white.
-    backgroundColor: colors.onOverlay,
-  },
+  tile: { aspectRatio: 1, overflow: 'hidden', borderRadius: radii.card },
+  // The server flattens a transparent image on white.
+  image: { ...StyleSheet.absoluteFill, backgroundColor: colors.onOverlay },
   tag: {
     alignSelf: 'flex-start',
     margin: spacing.sm,

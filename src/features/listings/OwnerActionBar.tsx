@@ -6,13 +6,12 @@ import { useOwnerActions } from './useOwnerActions';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { BottomBar, ButtonRow } from '../../components/layout/BottomBar';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { ViewTransactionButton } from '../../components/trades/ViewTransactionButton';
 import type { WorkDetail } from '../../services/api/generated';
 
 /** The bottom bar of the seller's own work. */
 export function OwnerActionBar({ work }: { work: WorkDetail }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const buttons = useOwnerActions(work);
   const { status, transactionId } = work;
   const note =
@@ -33,14 +32,9 @@ export function OwnerActionBar({ work }: { work: WorkDetail }): ReactElement {
           ))}
         </ButtonRow>
       )}
-      {transactionId !== null && (
-        <Button
-          label={t('listings.owner.viewTransaction')}
-          onPress={() => navigation.navigate('TransactionDetail', { transactionId })}
-        />
-      )}
+      {transactionId !== null && <ViewTransactionButton transactionId={transactionId} />}
     </BottomBar>
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '40%' } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '48%' } });

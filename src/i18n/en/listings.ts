@@ -78,7 +78,6 @@ export const listings = {
   },
   owner: {
     finishDraft: 'Edit and publish',
-    viewTransaction: 'View transaction',
     relist: 'Relist',
     relisted: 'Copied to a new draft. Check it, then publish.',
     hasOffers: 'Your auction has offers, so it runs to the end.',

@@ -81,7 +81,6 @@ export const listings: Translation<typeof english> = {
   },
   owner: {
     finishDraft: '이어서 작성하기',
-    viewTransaction: '거래 보기',
     relist: '다시 등록',
     relisted: '새 임시 저장 작품으로 복사했어요. 확인한 뒤 등록해 주세요.',
     hasOffers: '입찰이 있어 경매가 마감까지 진행돼요.',

@@ -44,7 +44,11 @@ export function ListingEditor({ work, userRegion }: ListingEditorProps): ReactEl
         contentStyle={styles.content}
       >
         <View style={styles.heading}>
-          <StepIndicator currentStep={step} onSelect={editor.setStep} />
+          <StepIndicator
+            currentStep={step}
+            isStepFilled={editor.isStepFilled}
+            onSelect={editor.setStep}
+          />
           <AppText variant="title" role="heading">
             {t(`listings.editor.headings.${step}`)}
           </AppText>

@@ -11,10 +11,15 @@ import { createThemedStyles } from '../../../context/ThemeContext';
 
 interface StepIndicatorProps {
   currentStep: EditorStep;
+  isStepFilled(step: EditorStep): boolean;
   onSelect(step: EditorStep): void;
 }
 
-export function StepIndicator({ currentStep, onSelect }: StepIndicatorProps): ReactElement {
+export function StepIndicator({
+  currentStep,
+  isStepFilled,
+  onSelect,
+}: StepIndicatorProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const currentIndex = EDITOR_STEPS.indexOf(currentStep);
@@ -23,10 +28,12 @@ export function StepIndicator({ currentStep, onSelect }: StepIndicatorProps): Re
       {EDITOR_STEPS.map((step, index) => {
         const name = t(`listings.editor.steps.${step}`);
         const isCurrent = index === currentIndex;
-        const reachedStyle = index <= currentIndex && styles.reached;
+        const isDone = index < currentIndex && isStepFilled(step);
         return (
           <Fragment key={step}>
-            {index > 0 && <View style={[styles.connector, reachedStyle]} />}
+            {index > 0 && (
+              <View style={[styles.connector, index <= currentIndex && styles.reached]} />
+            )}
             <Touchable
               role="tab"
               aria-label={t('listings.editor.stepLabel', { position: index + 1, name })}
@@ -34,8 +41,8 @@ export function StepIndicator({ currentStep, onSelect }: StepIndicatorProps): Re
               onPress={() => onSelect(step)}
               style={styles.step}
             >
-              <View style={[styles.circle, reachedStyle]}>
-                {index < currentIndex ? (
+              <View style={[styles.circle, (isCurrent || isDone) && styles.reached]}>
+                {isDone ? (
                   <Icon name="checkmark" size={15} color="onPrimary" />
                 ) : (
                   <AppText

@@ -1,9 +1,11 @@
 import type { ListingFieldName, ListingValues } from './listingForm';
+import { listingSchema } from './listingSchema';
 import type { SaleType } from '../../../services/api/generated';
 
 export const EDITOR_STEPS = ['photos', 'details', 'price'] as const;
 
 export type EditorStep = (typeof EDITOR_STEPS)[number];
+type FormStep = Exclude<EditorStep, 'photos'>;
 
 /** `draft` needs only a title. `complete` needs everything that a published work has. */
 export type SaveMode = 'draft' | 'complete';
@@ -26,11 +28,17 @@ const PRICE_FIELDS: Record<SaleType, ListingFieldName[]> = {
 };
 
 export function getFieldsToValidate(
-  step: Exclude<EditorStep, 'photos'>,
+  step: FormStep,
   values: ListingValues,
   mode: SaveMode,
 ): ListingFieldName[] {
   const names = step === 'details' ? DETAIL_FIELDS : PRICE_FIELDS[values.saleType];
   const isFilled = (name: ListingFieldName): boolean => String(values[name] ?? '').trim() !== '';
   return mode === 'complete' ? names : names.filter((name) => name === 'title' || isFilled(name));
+}
+
+export function areStepFieldsValid(step: FormStep, values: ListingValues): boolean {
+  const issues = listingSchema.safeParse(values).error?.issues ?? [];
+  const invalidNames = issues.map((issue) => issue.path[0]);
+  return !getFieldsToValidate(step, values, 'complete').some((name) => invalidNames.includes(name));
 }

@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EDITOR_STEPS, type EditorStep, getFieldsToValidate, type SaveMode } from './editorSteps';
+import {
+  areStepFieldsValid,
+  EDITOR_STEPS,
+  type EditorStep,
+  getFieldsToValidate,
+  type SaveMode,
+} from './editorSteps';
 import { createListingValues, createWorkBody, type ListingForm } from './listingForm';
 import { type StepNavigation, useEditorStep } from './useEditorStep';
 import { useListingForm } from './useListingForm';
@@ -20,6 +26,7 @@ export interface ListingEditorState extends StepNavigation {
   hasPhotoError: boolean;
   /** The mode of the save that is in progress. */
   pendingMode: SaveMode | undefined;
+  isStepFilled(step: EditorStep): boolean;
   /** Opens `step` if the current one is valid. */
   continueToStep(step: EditorStep): Promise<void>;
   /** Saves, or opens the first step that has an error. */
@@ -43,6 +50,10 @@ export function useListingEditor(
   const allowLeaving = useUnsavedInputGuard(form.formState.isDirty || uploads.isDirty);
   const save = useSaveListing(work, allowLeaving);
   const hasPhoto = uploads.photos.length > 0 || uploads.picker.isPreparing;
+
+  function isStepFilled(step: EditorStep): boolean {
+    return step === 'photos' ? hasPhoto : areStepFieldsValid(step, form.getValues());
+  }
 
   async function validateStep(step: EditorStep, mode: SaveMode): Promise<boolean> {
     if (step === 'photos') {
@@ -86,6 +97,7 @@ export function useListingEditor(
     isPublished: work?.status === 'active',
     hasPhotoError: isPhotoRequired && !hasPhoto,
     pendingMode: save.isPending ? save.variables.mode : undefined,
+    isStepFilled,
     continueToStep,
     submitListing,
   };
