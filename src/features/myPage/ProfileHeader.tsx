@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { Avatar } from '../../components/Avatar';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -16,13 +17,11 @@ import type { CurrentUser } from '../../services/api/generated';
 import { getCurrentUserOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 
 const AVATAR_SIZE = 64;
-// With less room for the name, the button wraps onto its own line.
-const MINIMUM_NAME_WIDTH = 110;
 
 function ProfileSummary({ user }: { user: CurrentUser }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const canEdit = user.status === 'active' && !user.isBrowseOnly;
   const detail = user.isArtist
     ? t('common.followerCount', { count: user.followerCount })
@@ -30,7 +29,7 @@ function ProfileSummary({ user }: { user: CurrentUser }): ReactElement {
   return (
     <View style={[styles.row, styles.wrapping]}>
       <Avatar user={user} size={AVATAR_SIZE} />
-      <View style={[styles.text, { minWidth: MINIMUM_NAME_WIDTH * fontScale }]}>
+      <View style={styles.text}>
         <AppText variant="heading">{user.displayName}</AppText>
         <RatingLine user={user} detail={detail} />
       </View>
@@ -40,6 +39,7 @@ function ProfileSummary({ user }: { user: CurrentUser }): ReactElement {
           size="small"
           label={t('myPage.profile.title')}
           onPress={() => navigation.navigate('EditProfile')}
+          style={isNarrow && styles.fullWidth}
         />
       )}
     </View>
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   wrapping: { flexWrap: 'wrap' },
   text: { flex: 1, gap: 2 },
+  fullWidth: { width: '100%' },
   guest: { gap: spacing.sm },
   greeting: { marginBottom: spacing.sm },
 });

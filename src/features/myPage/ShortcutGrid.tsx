@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconCircle, type IconName } from '../../components/Icon';
@@ -12,8 +13,7 @@ import { useBadgeCounts } from '../../hooks/useBadgeCounts';
 import { useScreenQuery } from '../../hooks/useScreenQuery';
 import { getActivitySummaryOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 
-// Both widths grow with the font: first the icon moves above the text, then one column remains.
-const MINIMUM_SCREEN_WIDTH_FOR_INLINE_ICON = 360;
+// Scaled with the font, so that very large text gets one column.
 const MINIMUM_TILE_WIDTH = 120;
 
 interface ShortcutProps {
@@ -25,8 +25,8 @@ interface ShortcutProps {
 
 function Shortcut({ routeName, icon, label, detail }: ShortcutProps): ReactElement {
   const navigation = useAppNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isIconInline = width >= MINIMUM_SCREEN_WIDTH_FOR_INLINE_ICON * fontScale;
+  const { fontScale } = useWindowDimensions();
+  const isIconInline = !useIsNarrowScreen();
   return (
     <Touchable
       onPress={() => navigation.navigate(routeName)}

@@ -5,7 +5,7 @@ export const auth = {
   emailPlaceholder: 'name@example.com',
   password: 'Password',
   newPassword: 'New password',
-  passwordHint: 'At least {{minimumLength}} characters, in any language.',
+  passwordHint: 'At least {{minimumLength}} characters.',
   forgotPassword: 'Forgot password?',
   createAccount: 'Create an account',
   signIn: {
@@ -46,7 +46,7 @@ export const auth = {
   reset: {
     title: 'Reset password',
     emailHeading: 'Forgot your password?',
-    emailMessage: 'Enter your account’s email and we’ll send you a 6-digit code.',
+    emailMessage: 'Enter the email you signed up with, and we’ll send you a code.',
     sendCode: 'Send code',
     codeHeading: 'Check your email',
     codeMessage: 'If {{email}} has an account, a code is on its way. It works for 15 minutes.',

@@ -6,7 +6,7 @@ export const auth: Translation<typeof english> = {
   emailPlaceholder: 'name@example.com',
   password: '비밀번호',
   newPassword: '새 비밀번호',
-  passwordHint: '{{minimumLength}}자 이상이면 어떤 문자든 쓸 수 있어요.',
+  passwordHint: '{{minimumLength}}자 이상으로 정해 주세요.',
   forgotPassword: '비밀번호 찾기',
   createAccount: '회원가입',
   signIn: {
