@@ -93,3 +93,7 @@ def main(command_line: Sequence[str] | None = None) -> None:
         parser.error(f"--port={arguments.port} must be from 0 to 65535")
     else:
         run_server(arguments.host, arguments.port, arguments.workers)
+
+
+if __name__ == "__main__":
+    main()
