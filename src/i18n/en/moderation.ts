@@ -1,1 +1,77 @@
-export const moderation = {};
+import type { ReportCategory, ReportTargetType } from '../../services/api/generated';
+
+export const moderation = {
+  targetTypes: {
+    work: 'Work',
+    message: 'Message',
+    user: 'Member',
+    rating: 'Review',
+  } satisfies Record<ReportTargetType, string>,
+  categories: {
+    inappropriate: 'Sexual or violent',
+    harassment: 'Bullying or hate',
+    scam: 'Scam',
+    copiedWork: 'Copied work',
+    personalInformation: 'Private information',
+    childSafety: 'Unsafe for a child',
+    spam: 'Spam',
+    other: 'Something else',
+  } satisfies Record<ReportCategory, string>,
+  report: {
+    titles: {
+      work: 'Report this work',
+      message: 'Report this message',
+      user: 'Report this member',
+      rating: 'Report this review',
+    },
+    category: 'What’s wrong?',
+    categoryRequired: 'Choose the one that fits best.',
+    reason: 'Tell us more',
+    reasonPlaceholder: 'Optional',
+    reasonRequired: 'Tell us in a few words what happened.',
+    privacy: 'Only moderators see your report. The other member won’t know who sent it.',
+    submit: 'Send report',
+    success: 'Thank you. A moderator will look at it.',
+  },
+  admin: {
+    title: 'Admin Reports',
+    lists: { queue: 'To review', history: 'History' },
+    emptyStates: {
+      queue: { title: 'Nothing to review', message: 'New reports appear here, oldest first.' },
+      history: {
+        title: 'No decisions yet',
+        message: 'Reports that were hidden or dismissed appear here.',
+      },
+    },
+    readRules: 'Read the community rules',
+    errorTitle: 'We couldn’t load the reports',
+    moderatorsOnlyTitle: 'For moderators only',
+    moderatorsOnlyMessage: 'To report something, choose Report where you see it.',
+    reportCount_one: '{{count}} open report',
+    reportCount_other: '{{count, number}} open reports',
+    owner: 'By {{name}}',
+    reporter: 'Reported by {{name}}',
+    photo: 'Open photo {{number}}',
+    openWork: 'Open work',
+    openProfile: 'Open profile',
+    decisions: { hidden: 'Hidden', dismissed: 'Dismissed', restored: 'Restored' },
+    dismiss: { label: 'Dismiss', success: 'Report dismissed.' },
+    hide: {
+      label: 'Hide',
+      success: 'Hidden. You can restore it from History.',
+      title: 'Hide this from everyone?',
+      messages: {
+        work: 'Its open trades and offers are cancelled for good, and the seller is told.',
+        message: 'It disappears from the chat, and the sender is told.',
+        user: 'Their profile, works and messages disappear, and they are told. Their open trades and offers are cancelled for good.',
+        rating: 'It no longer counts towards the average, and its writer is told.',
+      },
+    },
+    restore: {
+      label: 'Restore',
+      success: 'Restored.',
+      title: 'Show this again?',
+      message: 'Its owner is told. Trades and auctions that were closed stay closed.',
+    },
+  },
+};

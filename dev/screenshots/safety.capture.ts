@@ -1,0 +1,97 @@
+import type { Page } from '@playwright/test';
+
+import { type Capture, defineCaptures } from './defineCaptures';
+import type { CurrentUser, ReportItem } from '../../src/services/api/generated';
+
+/** Shows a state that the seed lacks, without changing the server that captures share. */
+function patchResponse<Body>(
+  urlPattern: RegExp,
+  getOverrides: (body: Body) => Partial<Body>,
+): Capture['preparePage'] {
+  return (page: Page) =>
+    page.route(urlPattern, async (route) => {
+      const response = await route.fetch();
+      const body = await response.json();
+      await route.fulfill({ response, json: { ...body, ...getOverrides(body) } });
+    });
+}
+
+function extendText(report: ReportItem): ReportItem {
+  const name = '스무 글자까지 가득 채운 이름의 공방';
+  return {
+    ...report,
+    category: 'childSafety',
+    openReportCount: 1_284,
+    targetOwnerName: name,
+    reporter: { ...report.reporter, displayName: name },
+    snapshot: { ...report.snapshot, title: 'W'.repeat(60) },
+  };
+}
+
+const CURRENT_USER_URL = /\/me$/;
+const REPORTS_URL = /\/admin\/reports\?/;
+const ADMIN_REPORTS = { login: 'moderator', path: 'admin/reports' } as const;
+
+defineCaptures([
+  {
+    name: 'report',
+    login: 'buyer',
+    path: async ({ findWork }) => `works/${(await findWork('Canola')).id}`,
+    async interact(page, text) {
+      await page.getByRole('button', { name: text.common.report, exact: true }).click();
+      await page.getByRole('radio', { name: text.moderation.categories.copiedWork }).click();
+    },
+  },
+  { name: 'admin-reports', ...ADMIN_REPORTS, endpoint: /^\/admin\/reports/ },
+  {
+    name: 'admin-reports-history',
+    ...ADMIN_REPORTS,
+    interact: (page, text) =>
+      page.getByRole('tab', { name: text.moderation.admin.lists.history }).click(),
+  },
+  {
+    name: 'admin-reports-hide',
+    ...ADMIN_REPORTS,
+    interact: (page, text) =>
+      page.getByRole('button', { name: text.moderation.admin.hide.label }).first().click(),
+  },
+  {
+    name: 'admin-reports-empty',
+    ...ADMIN_REPORTS,
+    preparePage: patchResponse(REPORTS_URL, () => ({ items: [] })),
+  },
+  {
+    name: 'admin-reports-extreme',
+    ...ADMIN_REPORTS,
+    preparePage: patchResponse<{ items: ReportItem[] }>(REPORTS_URL, ({ items }) => ({
+      items: items.map(extendText),
+    })),
+  },
+  { name: 'admin-reports-forbidden', ...ADMIN_REPORTS, login: 'buyer' },
+  { name: 'account', login: 'childArtist', path: 'account', endpoint: CURRENT_USER_URL },
+  { name: 'account-guest', path: 'account' },
+  { name: 'account-delete', login: 'buyer', path: 'account/delete' },
+  {
+    name: 'account-hidden',
+    login: 'buyer',
+    path: 'my-page',
+    preparePage: patchResponse<CurrentUser>(CURRENT_USER_URL, () => ({ status: 'hidden' })),
+  },
+  { name: 'guardian-consent', login: 'browseOnly', path: 'guardian-consent' },
+  { name: 'guardian-consent-granted', login: 'childArtist', path: 'guardian-consent' },
+  {
+    name: 'guardian-consent-withdrawn',
+    login: 'browseOnly',
+    path: 'guardian-consent',
+    preparePage: patchResponse<CurrentUser>(CURRENT_USER_URL, (user) => ({
+      consentWithdrawnAt: user.createdAt,
+    })),
+  },
+  { name: 'help', path: 'help' },
+  {
+    name: 'help-contact',
+    path: 'help',
+    interact: (page, text) =>
+      page.getByRole('button', { name: text.help.contact.action }).scrollIntoViewIfNeeded(),
+  },
+]);

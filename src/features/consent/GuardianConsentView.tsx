@@ -1,0 +1,42 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GuardianConsentForm } from './GuardianConsentForm';
+import { StateView } from '../../components/states/StateView';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { CurrentUser } from '../../services/api/generated';
+
+/** `children` are shown only with the form. */
+export function GuardianConsentView({
+  user,
+  children,
+}: PropsWithChildren<{ user: CurrentUser }>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (!user.isBrowseOnly) {
+    return (
+      <StateView
+        icon="checkmark-circle-outline"
+        tone="success"
+        title={t('consent.granted.title')}
+        message={t('consent.granted.message')}
+        action={{ label: t('common.done'), onPress: navigation.goBack }}
+      />
+    );
+  }
+  if (user.consentWithdrawnAt) {
+    return (
+      <StateView
+        icon="people-outline"
+        tone="warning"
+        title={t('consent.withdrawn.title')}
+        message={t('consent.withdrawn.message')}
+        action={{
+          label: t('common.exploreWorks'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
+        }}
+      />
+    );
+  }
+  return <GuardianConsentForm ownEmail={user.email}>{children}</GuardianConsentForm>;
+}
