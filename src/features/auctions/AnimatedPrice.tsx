@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,11 +9,14 @@ import Animated, {
 
 import { AppText } from '../../components/AppText';
 
+// Below this width, the countdown fits beside the price only at a smaller font size.
+const NARROW_SCREEN_WIDTH = 360;
 const PEAK_SCALE = 1.12;
 const PHASE_TIMING = { duration: 180 };
 
 /** Scales up and back when `text` changes. Reanimated skips this under reduced motion. */
 export function AnimatedPrice({ text }: { text: string }): ReactElement {
+  const variant = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'title' : 'price';
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const previousText = useRef(text);
@@ -25,7 +28,7 @@ export function AnimatedPrice({ text }: { text: string }): ReactElement {
   }, [text, scale]);
   return (
     <Animated.View style={[styles.price, scaleStyle]}>
-      <AppText variant="price" color="price" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant={variant} color="price" numberOfLines={1} adjustsFontSizeToFit>
         {text}
       </AppText>
     </Animated.View>

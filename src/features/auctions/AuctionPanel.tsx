@@ -87,7 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'space-between',
   },
   priceRow: { gap: spacing.sm, paddingBottom: spacing.md },
-  price: { flexShrink: 1 },
+  price: { flexGrow: 2, flexShrink: 1 },
   // Offsets the empty part of the history link's touch target.
   detailRow: { columnGap: spacing.sm, marginBottom: -spacing.sm },
   historyLink: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: 2 },

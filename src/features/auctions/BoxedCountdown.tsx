@@ -52,13 +52,13 @@ export function BoxedCountdown({ endsAt }: { endsAt: string }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  countdown: { flexDirection: 'row', gap: 6 },
+  countdown: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs },
   box: {
-    minWidth: 44,
+    flexGrow: 1,
     alignItems: 'center',
     padding: spacing.xs,
     borderRadius: radii.thumbnail,
     backgroundColor: colors.surface,
   },
-  digits: { fontVariant: ['tabular-nums'] },
+  digits: { minWidth: 30, textAlign: 'center', fontVariant: ['tabular-nums'] },
 }));

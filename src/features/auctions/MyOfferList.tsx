@@ -72,7 +72,7 @@ export function MyOfferList(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   filters: {
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.sm,
     borderBottomWidth: 1,
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,

@@ -8,6 +8,7 @@ import {
   renderAuction,
 } from '../../../dev/testing/auctionFixtures';
 import { FakeFailure, fakeServer, NETWORK_FAILURE } from '../../../dev/testing/fakeServer';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { emitServerEvent, setOnline } from '../../../dev/testing/renderApp';
 import type { OfferRequest } from '../../services/api/generated';
 
@@ -29,13 +30,9 @@ function typeAmount(text: string) {
   fireEvent.changeText(screen.getByLabelText('Your offer'), text);
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function submitOffer() {
+async function submitOffer(price = '₩125,000') {
   await pressButton('Offer');
-  await pressButton(/^Offer ₩/);
+  await pressButton(`Offer ${price}`);
 }
 
 async function enableMaximum() {
@@ -104,7 +101,7 @@ describe('sending an offer', () => {
     await renderAuction();
     typeAmount('126000');
 
-    await submitOffer();
+    await submitOffer('₩126,000');
 
     await screen.findByText('Another offer came in; the new minimum is ₩130,000.');
     expect(screen.getByLabelText('Your offer')).toHaveDisplayValue('126,000');
@@ -142,7 +139,7 @@ describe('sending an offer', () => {
     await pressButton('Close');
     fireEvent.changeText(await screen.findByLabelText('Your offer'), '130000');
 
-    await submitOffer();
+    await submitOffer('₩130,000');
 
     await waitFor(() => expect(getSentOffers()).toHaveLength(2));
     const [firstOffer, secondOffer] = getSentOffers();

@@ -40,7 +40,7 @@ export const auctions: Translation<typeof english> = {
   maximum: {
     title: '자동 입찰',
     explanation:
-      '한도 안에서 {{increment}}을 다 올릴 수 있을 때만 대신 입찰해요. 한도는 나만 볼 수 있어요.',
+      '{{increment}}을 올려도 한도를 넘지 않을 때만 대신 입찰해요. 한도는 나만 볼 수 있어요.',
     label: '내 한도',
     prefix: '최대',
     set: '자동 입찰 설정',
