@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CurrentPasswordField, NewPasswordField } from './CredentialFields';
 import { Button } from '../../components/Button';
 import { FormLayout } from '../../components/forms/FormLayout';
-import { BottomBar } from '../../components/layout/BottomBar';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { Notice } from '../../components/Notice';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -37,14 +37,12 @@ export function ChangePasswordForm(): ReactElement {
   return (
     <FormLayout
       footer={
-        <BottomBar>
-          <Button
-            label={t('auth.change.title')}
-            needsConnection
-            isLoading={isPending}
-            onPress={submitForm}
-          />
-        </BottomBar>
+        <SubmitBar
+          label={t('auth.change.title')}
+
+          isLoading={isPending}
+          onPress={submitForm}
+        />
       }
     >
       <CurrentPasswordField

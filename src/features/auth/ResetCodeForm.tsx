@@ -10,8 +10,9 @@ import { useSignIn } from './useSignIn';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/forms/FormFields';
 import { FormLayout } from '../../components/forms/FormLayout';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { IconCircle } from '../../components/Icon';
-import { BottomBar, ButtonRow } from '../../components/layout/BottomBar';
+import { ButtonRow } from '../../components/layout/BottomBar';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { type PasswordResetRequest, resetPassword } from '../../services/api/generated';
 import { requestResetCodeMutation } from '../../services/api/generated/@tanstack/react-query.gen';
@@ -54,14 +55,12 @@ export function ResetCodeForm({ email, onChangeEmail }: ResetCodeFormProps): Rea
   return (
     <FormLayout
       footer={
-        <BottomBar>
-          <Button
-            label={t('auth.reset.submit')}
-            needsConnection
-            isLoading={isPending}
-            onPress={submitForm}
-          />
-        </BottomBar>
+        <SubmitBar
+          label={t('auth.reset.submit')}
+
+          isLoading={isPending}
+          onPress={submitForm}
+        />
       }
     >
       <IconCircle name="mail-unread-outline" size={56} />

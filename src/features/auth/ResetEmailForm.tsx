@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EmailField } from './CredentialFields';
 import { FormHeading } from './FormHeading';
-import { Button } from '../../components/Button';
 import { FormLayout } from '../../components/forms/FormLayout';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { IconCircle } from '../../components/Icon';
-import { BottomBar } from '../../components/layout/BottomBar';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { requestResetCodeMutation } from '../../services/api/generated/@tanstack/react-query.gen';
 import { zResetCodeRequest } from '../../services/api/generated/zod.gen';
@@ -37,14 +36,12 @@ export function ResetEmailForm({
   return (
     <FormLayout
       footer={
-        <BottomBar>
-          <Button
-            label={t('auth.reset.sendCode')}
-            needsConnection
-            isLoading={isPending}
-            onPress={submitForm}
-          />
-        </BottomBar>
+        <SubmitBar
+          label={t('auth.reset.sendCode')}
+
+          isLoading={isPending}
+          onPress={submitForm}
+        />
       }
     >
       <IconCircle name="key-outline" size={56} />

@@ -16,7 +16,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { FormLayout } from '../../components/forms/FormLayout';
-import { BottomBar } from '../../components/layout/BottomBar';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { useScreenQuery } from '../../hooks/useScreenQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getCurrentLanguage } from '../../i18n';
@@ -38,7 +38,7 @@ export function SignUpForm(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const earliestMinorBirthYear = useScreenQuery(getAppConfigOptions()).data?.earliestMinorBirthYear;
-  const form = useForm({
+  const form = useForm<SignUpInput, unknown, SignUpOutput>({
     resolver: createFormResolver(createSignUpSchema(earliestMinorBirthYear)),
     defaultValues: DEFAULT_VALUES,
   });
@@ -54,14 +54,12 @@ export function SignUpForm(): ReactElement {
   return (
     <FormLayout
       footer={
-        <BottomBar>
-          <Button
-            label={t('auth.signUp.submit')}
-            needsConnection
-            isLoading={isPending}
-            onPress={form.handleSubmit(submitRequest)}
-          />
-        </BottomBar>
+        <SubmitBar
+          label={t('auth.signUp.submit')}
+
+          isLoading={isPending}
+          onPress={form.handleSubmit(submitRequest)}
+        />
       }
     >
       <SignUpFields form={form} />

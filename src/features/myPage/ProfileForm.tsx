@@ -3,12 +3,11 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type AvatarChange, AvatarEditor } from './AvatarEditor';
-import { Button } from '../../components/Button';
 import { FormSelectField, FormTextField } from '../../components/forms/FormFields';
 import { FormLayout } from '../../components/forms/FormLayout';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { getRegionOptions } from '../../components/forms/options';
 import { SwitchRow } from '../../components/forms/SwitchRow';
-import { BottomBar } from '../../components/layout/BottomBar';
 import { useDevice } from '../../context/ServicesContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -67,14 +66,12 @@ export function ProfileForm({ user }: { user: CurrentUser }): ReactElement {
   return (
     <FormLayout
       footer={
-        <BottomBar>
-          <Button
-            label={t('common.save')}
-            needsConnection
-            isLoading={isPending}
-            onPress={submitForm}
-          />
-        </BottomBar>
+        <SubmitBar
+          label={t('common.save')}
+
+          isLoading={isPending}
+          onPress={submitForm}
+        />
       }
     >
       <AvatarEditor user={user} value={avatar} onChange={setAvatar} />
