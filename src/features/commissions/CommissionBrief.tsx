@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
+import { FactList } from '../../components/FactList';
 import { ButtonRow } from '../../components/layout/BottomBar';
 import { Thumbnail } from '../../components/RemoteImage';
 import { Touchable } from '../../components/Touchable';
@@ -35,14 +36,20 @@ function ReferenceImages({ images }: { images: StoredImage[] }): ReactElement {
 export function CommissionBrief({ commission }: { commission: CommissionDetail }): ReactElement {
   const { t } = useTranslation();
   const { description, refImages, subjectType, sizeNote, budget, quotedPrice } = commission;
-  const rows = [
-    [t('commissions.fields.subjectType'), t(`commissions.subjectTypes.${subjectType}`)],
-    [t('commissions.fields.sizeNote'), sizeNote],
-    [t('commissions.fields.budget'), formatPrice(budget)],
-    [t('commissions.fields.quote'), quotedPrice === null ? null : formatPrice(quotedPrice)],
-    [t('commissions.fields.deadline'), formatDate(commission.deadline, 'date')],
-    [t('commissions.fields.sentAt'), formatDate(commission.createdAt, 'date')],
-  ].filter(([, value]) => value !== null);
+  const facts = [
+    {
+      label: t('commissions.fields.subjectType'),
+      value: t(`commissions.subjectTypes.${subjectType}`),
+    },
+    { label: t('commissions.fields.sizeNote'), value: sizeNote },
+    { label: t('commissions.fields.budget'), value: formatPrice(budget) },
+    {
+      label: t('commissions.fields.quote'),
+      value: quotedPrice === null ? null : formatPrice(quotedPrice),
+    },
+    { label: t('commissions.fields.deadline'), value: formatDate(commission.deadline, 'date') },
+    { label: t('commissions.fields.sentAt'), value: formatDate(commission.createdAt, 'date') },
+  ];
 
   return (
     <Card style={styles.card}>
@@ -53,21 +60,11 @@ export function CommissionBrief({ commission }: { commission: CommissionDetail }
           <Divider />
         </>
       )}
-      {rows.map(([label, value]) => (
-        <View key={label} accessible style={styles.row}>
-          <AppText color="onSurfaceVariant" style={styles.label}>
-            {label}
-          </AppText>
-          <AppText style={styles.value}>{value}</AppText>
-        </View>
-      ))}
+      <FactList facts={facts} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg },
-  row: { flexDirection: 'row', gap: spacing.md },
-  label: { minWidth: 72 },
-  value: { flex: 1 },
 });

@@ -70,6 +70,8 @@ export function CommissionForm({ artist }: { artist: ArtistProfile }): ReactElem
       <Field label={t('commissions.fields.refImages')} hint={t('commissions.form.refImagesHint')}>
         <PhotoGrid uploads={uploads} columnCount={3} />
       </Field>
+      {/* Above two required fields, so that the default deadline is seen before submission. */}
+      <DeadlineField control={control} />
       <FormTextField
         control={control}
         name="sizeNote"
@@ -87,7 +89,6 @@ export function CommissionForm({ artist }: { artist: ArtistProfile }): ReactElem
         autoComplete="off"
         returnKeyType="done"
       />
-      <DeadlineField control={control} />
     </FormLayout>
   );
 }

@@ -6,10 +6,10 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { type CommissionFormControl, ISO_DATE_FORMAT } from './useCommissionForm';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Field, FieldBox } from '../../components/forms/Field';
 import { Icon } from '../../components/Icon';
 import { BottomSheet } from '../../components/layout/BottomSheet';
-import { Button } from '../../components/Button';
 import { Touchable } from '../../components/Touchable';
 import { useDevice } from '../../context/ServicesContext';
 import { getServerTime } from '../../services/api/serverClock';

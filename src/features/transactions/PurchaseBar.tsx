@@ -8,8 +8,6 @@ import { AppText } from '../../components/AppText';
 import { BottomBar, ButtonRow } from '../../components/layout/BottomBar';
 import { ActionButton } from '../../components/trades/ActionButton';
 import { ViewTransactionButton } from '../../components/trades/ViewTransactionButton';
-import { WorkStatusPill } from '../../components/works/WorkStatusPill';
-import { spacing } from '../../constants/theme';
 import { useRealtimeEvent } from '../../hooks/useRealtime';
 import { useRequireAccount } from '../../hooks/useRequireAccount';
 import type { WorkDetail } from '../../services/api/generated';
@@ -49,12 +47,9 @@ function UnavailableStatus({ work }: { work: WorkDetail }): ReactElement {
   // An auction past endsAt is still active until the close job has run.
   const status = work.status === 'reserved' || work.status === 'sold' ? work.status : 'ended';
   return (
-    <View style={styles.status}>
-      <WorkStatusPill status={status} />
-      <AppText variant="secondary" color="onSurfaceVariant">
-        {t(`transactions.purchase.${status}`)}
-      </AppText>
-    </View>
+    <AppText variant="secondary" color="onSurfaceVariant" isCentered style={styles.status}>
+      {t(`transactions.purchase.${status}`)}
+    </AppText>
   );
 }
 
@@ -97,5 +92,5 @@ export function PurchaseBar({ work }: { work: WorkDetail }): ReactElement {
 const styles = StyleSheet.create({
   price: { flexGrow: 8 },
   amount: { fontSize: 22, lineHeight: 28 },
-  status: { flexGrow: 1, flexBasis: 140, gap: spacing.xs },
+  status: { flexGrow: 1, flexBasis: 140 },
 });
