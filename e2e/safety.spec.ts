@@ -1,20 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 
-import type { ApiServer } from './support/ApiServer';
 import { expect, test } from './support/fixtures';
-
-const EMAILED_LINK_PATTERN = /^http\S+\?token=\S+$/m;
+import { waitForEmailedLink } from './support/waitForEmailedLink';
 
 async function clickButtons(scope: Page | Locator, ...names: string[]) {
   for (const name of names) {
     await scope.getByRole('button', { name, exact: true }).click();
   }
-}
-
-async function openEmailedLink(server: ApiServer, page: Page) {
-  await expect.poll(() => server.output).toMatch(EMAILED_LINK_PATTERN);
-  const [url = ''] = EMAILED_LINK_PATTERN.exec(server.output) ?? [];
-  await page.goto(url);
 }
 
 test('a reported work is hidden by a moderator and then restored', async ({
@@ -76,7 +68,7 @@ test('deletion on the web page signs the app out', async ({ server, signUp, open
   await page.goto(`${server.url}/account-deletion`);
   await page.getByLabel('Email').fill(user.email);
   await clickButtons(page, 'Email me the link');
-  await openEmailedLink(server, page);
+  await page.goto(await waitForEmailedLink(server, '/account-deletion/confirm'));
   await clickButtons(page, 'Delete my account');
 
   await expect(page.getByRole('heading', { name: 'Your account is closed' })).toBeVisible();
@@ -97,7 +89,7 @@ test('a child adds consent, and the guardian withdraws it', async ({
   await clickButtons(childPage, 'Email my guardian');
   await expect(childPage.getByText('You’re all set')).toBeVisible();
 
-  await openEmailedLink(server, page);
+  await page.goto(await waitForEmailedLink(server, '/guardian-consent'));
   await clickButtons(page, 'Withdraw consent');
   await expect(childPage.getByText('Your guardian said no for now')).toBeVisible();
 });

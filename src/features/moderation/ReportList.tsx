@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ReportCard } from './ReportCard';
+import { Card } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
-import { SkeletonBlock, SkeletonGroup } from '../../components/states/Skeleton';
-import { radii, spacing } from '../../constants/theme';
+import { SkeletonBlock, SkeletonGroup, SkeletonLines } from '../../components/states/Skeleton';
+import { spacing } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { listReports, type ReportListType } from '../../services/api/generated';
@@ -15,7 +16,10 @@ function ReportListSkeleton(): ReactElement {
   return (
     <SkeletonGroup style={styles.skeleton}>
       {Array.from({ length: 3 }, (_, index) => (
-        <SkeletonBlock key={index} height={220} radius={radii.card} />
+        <Card key={index} style={styles.skeletonCard}>
+          <SkeletonLines />
+          <SkeletonBlock height={120} />
+        </Card>
       ))}
     </SkeletonGroup>
   );
@@ -51,4 +55,5 @@ export function ReportList({ list }: { list: ReportListType }): ReactElement {
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  skeletonCard: { gap: spacing.lg, padding: spacing.lg },
 });

@@ -29,7 +29,6 @@ export function ReportedContent({ report }: { report: ReportItem }): ReactElemen
       </AppText>
       {title !== null && <AppText variant="button">{title}</AppText>}
       {stars !== null && <StarRow stars={stars} />}
-      {text !== '' && <AppText selectable>{text}</AppText>}
       {images.length > 0 && (
         <View style={styles.images}>
           {images.map((image, index) => (
@@ -43,6 +42,7 @@ export function ReportedContent({ report }: { report: ReportItem }): ReactElemen
           ))}
         </View>
       )}
+      {text !== '' && <AppText selectable>{text}</AppText>}
     </View>
   );
 }
@@ -54,5 +54,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.thumbnail,
     backgroundColor: colors.background,
   },
-  images: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+  images: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginVertical: spacing.xs },
 }));

@@ -46,7 +46,7 @@ export const help = {
     },
     private: {
       title: 'Kept private',
-      text: 'Your email, birth year, guardian’s email, saved works, follows, blocks and the devices that get your alerts. Passwords are stored in a form that can’t be read back.',
+      text: 'Your email, birth year, guardian’s email, saved works, follows, blocks, crash reports and the devices that get your alerts. Passwords are stored in a form that can’t be read back.',
     },
     shared: {
       title: 'Between you and one member',
