@@ -60,7 +60,7 @@ test('Relist opens the new draft in the editor', async () => {
 test('a reserved work links to its transaction', async () => {
   await renderOwnWork({ status: 'reserved', allowedActions: [], transactionId: 'transaction-1' });
 
-  await pressButton('View transaction');
+  await pressButton('View your transaction');
 
   expect(fakeServer.getRequests('GET /transactions/transaction-1')).not.toEqual([]);
 });

@@ -1,9 +1,10 @@
 from datetime import timedelta
 from functools import partial
 
-from sqlalchemy import exists, func, or_, select, update
+from sqlalchemy import ColumnElement, exists, func, or_, select, update
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from geolda.clock import get_current_time
 from geolda.database import Database
@@ -20,13 +21,19 @@ from geolda.settings import Settings
 RETENTION_PERIOD = timedelta(days=1)
 BATCH_SIZE = 2_000
 
+
+def select_is_listed_in(paths: InstrumentedAttribute[list[str]]) -> ColumnElement[bool]:
+    # Under EXISTS the planner expects an early match and scans the table instead of its GIN index.
+    return select(func.count()).where(paths.contains(array([Media.path]))).scalar_subquery() > 0
+
+
 LAST_USE_TIME = func.coalesce(Media.referenced_at, Media.created_at)
 IS_REFERENCED = or_(
-    exists().where(Work.image_paths.contains(array([Media.path]))),
+    select_is_listed_in(Work.image_paths),
     exists().where(User.avatar_path == Media.path),
     exists().where(Message.image_path == Media.path),
-    exists().where(Commission.ref_image_paths.contains(array([Media.path]))),
-    exists().where(Report.snapshot_image_paths.contains(array([Media.path]))),
+    select_is_listed_in(Commission.ref_image_paths),
+    select_is_listed_in(Report.snapshot_image_paths),
 )
 
 
