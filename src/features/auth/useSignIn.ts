@@ -1,6 +1,6 @@
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useApiMutation } from '../../hooks/useApiMutation';
 import { useServices } from '../../context/ServicesContext';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useUnsavedInputGuard } from '../../hooks/useUnsavedInputGuard';
 import type { RootStackParams } from '../../navigation/types';
 import type { AuthResult } from '../../services/api/generated';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsNarrowScreen } from './useIsNarrowScreen';
-import { Avatar } from '../../components/Avatar';
 import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { IconCircle } from '../../components/Icon';
 import { RatingLine } from '../../components/Stars';
