@@ -8,7 +8,6 @@ import { useSendQueue } from './useSendQueue';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/layout/BottomBar';
-import { spacing } from '../../constants/theme';
 
 /** Why the server refused a message, with Retry and Delete. */
 export function SendFailure({ message }: { message: QueuedMessage }): ReactElement | null {
