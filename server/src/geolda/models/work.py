@@ -62,6 +62,15 @@ class Work(Base):
         build_sort_index("published_at"),
         build_sort_index("current_price"),
         build_sort_index("available_until"),
+        Index(
+            "ix_works_filter",
+            "category",
+            "region",
+            "published_at",
+            "id",
+            "current_price",
+            postgresql_where=IS_ACTIVE,
+        ),
         Index(None, "ends_at", "id", postgresql_where=IS_ACTIVE),
         Index(
             "ix_works_search",
@@ -114,9 +123,13 @@ class Work(Base):
             persisted=True,
         )
     )
-    # A sort key cannot be NULL, so a fixed-price work gets a time after every auction's end.
-    available_until: Mapped[datetime] = mapped_column(
-        Computed("coalesce(ends_at, '9000-01-01 00:00:00+00')", persisted=True)
+    # Sorts fixed-price works after every auction. With one constant time for all of them, the
+    # planner would estimate no rows after a cursor and sort the whole remainder.
+    available_until: Mapped[datetime | None] = mapped_column(
+        Computed(
+            "coalesce(ends_at, timezone('UTC', timezone('UTC', published_at) + '1000 years'))",
+            persisted=True,
+        )
     )
     longer_side_cm: Mapped[float | None] = mapped_column(
         Computed("greatest(width_cm, height_cm)", persisted=True)
