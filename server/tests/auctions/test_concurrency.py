@@ -35,7 +35,7 @@ async def create_worker_bidder(database, settings, create_user, issue_access_tok
         yield create_worker_bidder
 
 
-async def offer_repeatedly(send_offer, maximum_margin):
+async def send_offers(send_offer, maximum_margin):
     """Return the amounts that the server accepted."""
     amount, accepted_amounts = 100_000, []
     for _ in range(ATTEMPTS_PER_BIDDER):
@@ -69,7 +69,7 @@ async def test_64_bidders_on_two_workers_produce_valid_history_and_one_winner(
     bidders = [await create_worker_bidder(auction) for _ in range(BIDDER_COUNT)]
 
     accepted_amounts = await asyncio.gather(
-        *(offer_repeatedly(send_offer, index * 1_000) for index, send_offer in enumerate(bidders))
+        *(send_offers(send_offer, index * 1_000) for index, send_offer in enumerate(bidders))
     )
     await set_remaining_seconds(auction, 0)
     [transaction] = await wait_for_transactions(fetch_rows)

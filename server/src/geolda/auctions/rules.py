@@ -42,6 +42,6 @@ def resolve_bids(leading_bid: Bid | None, new_bid: Bid, min_increment: int) -> l
     return [new_bid, losing_bid, winning_bid]
 
 
-def get_end_after_offer(ends_at: datetime, offered_at: datetime) -> datetime:
+def get_ends_at_after_offer(ends_at: datetime, offered_at: datetime) -> datetime:
     is_late_offer = ends_at - offered_at <= ANTI_SNIPING_PERIOD
     return ends_at + ANTI_SNIPING_PERIOD if is_late_offer else ends_at

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from geolda.auctions.events import notify_leader_change, publish_offer
 from geolda.auctions.locking import begin_queued_transaction, lock_open_auction
 from geolda.auctions.queries import require_visible_work
-from geolda.auctions.rules import Bid, get_end_after_offer, resolve_bids
+from geolda.auctions.rules import Bid, get_ends_at_after_offer, resolve_bids
 from geolda.auctions.schemas import OfferRequest, OfferResult
 from geolda.clock import get_current_time
 from geolda.database import Database
@@ -110,7 +110,7 @@ async def record_offer(
     work.highest_bidder_id = leading_bid.bidder_id
     work.highest_bidder_maximum = leading_bid.maximum_amount
     work.bid_count += len(bids)
-    work.ends_at = get_end_after_offer(work.ends_at, get_current_time())
+    work.ends_at = get_ends_at_after_offer(work.ends_at, get_current_time())
     result = OfferResult(
         work_id=work.id,
         amount=request.amount,

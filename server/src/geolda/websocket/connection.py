@@ -46,7 +46,7 @@ async def register_user(handler: FrameHandler, access_token: str) -> datetime | 
     return None
 
 
-async def answer_frames(websocket: WebSocket, handler: FrameHandler) -> None:
+async def handle_client_frames(websocket: WebSocket, handler: FrameHandler) -> None:
     while (message := await websocket.receive())["type"] == "websocket.receive":
         reply = await handler.handle_frame(message.get("text"))
         if reply is not None:
@@ -66,7 +66,7 @@ async def exchange_frames(
     """Run until the client disconnects, a close is requested or the token expires."""
     subscriber = handler.subscriber
     tasks = [
-        asyncio.create_task(answer_frames(websocket, handler)),
+        asyncio.create_task(handle_client_frames(websocket, handler)),
         asyncio.create_task(forward_events(websocket, subscriber)),
     ]
     futures: list[asyncio.Future[Any]] = [*tasks, subscriber.close_code]
