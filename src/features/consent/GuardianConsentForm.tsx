@@ -3,10 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '../../components/Button';
 import { FormLayout } from '../../components/forms/FormLayout';
 import { GuardianConsentCheckbox, GuardianEmailField } from '../../components/forms/GuardianFields';
-import { BottomBar } from '../../components/layout/BottomBar';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useUnsavedInputGuard } from '../../hooks/useUnsavedInputGuard';
 import { addGuardianConsentMutation } from '../../services/api/generated/@tanstack/react-query.gen';
@@ -38,14 +37,7 @@ export function GuardianConsentForm({
   });
   const submitConsent = form.handleSubmit((body) => mutate({ body }));
   const footer = (
-    <BottomBar>
-      <Button
-        label={t('consent.submit')}
-        needsConnection
-        isLoading={isPending}
-        onPress={submitConsent}
-      />
-    </BottomBar>
+    <SubmitBar label={t('consent.submit')} isLoading={isPending} onPress={submitConsent} />
   );
   return (
     <FormLayout footer={footer}>

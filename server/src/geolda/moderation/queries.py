@@ -14,8 +14,9 @@ from geolda.settings import Settings
 from geolda.users.queries import select_user_summary
 
 # Unlike select_image(), this includes hidden images, which a moderator must see to restore them.
+MEDIA_ROW = Media.metadata.tables[Media.__tablename__].table_valued()
 ORDERED_IMAGES = aggregate_order_by(
-    Media.__table__.table_valued(), func.array_position(Report.snapshot_image_paths, Media.path)
+    MEDIA_ROW, func.array_position(Report.snapshot_image_paths, Media.path)
 )
 SELECT_SNAPSHOT_IMAGES = select(
     func.coalesce(func.json_agg(ORDERED_IMAGES), func.json_build_array(), type_=JSON)
