@@ -1,13 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createAuction } from '../../dev/testing/auctionFixtures';
+import { createAuction, createOfferEvent } from '../../dev/testing/auctionFixtures';
 import { fakeServer } from '../../dev/testing/fakeServer';
+import { FakeWebSocket } from '../../dev/testing/FakeWebSocket';
 import { createPage } from '../../dev/testing/fixtures';
 import { emitServerEvent, renderApp } from '../../dev/testing/renderApp';
 import type { BidStatus, MyOfferItem } from '../services/api/generated';
 
-function serveOneOffer(bidStatus: BidStatus) {
-  const item: MyOfferItem = { ...createAuction(), bidStatus, offerAmount: 110_000 };
+function serveOneOffer(bidStatus: BidStatus, currentPrice = 120_000) {
+  const item: MyOfferItem = { ...createAuction({ currentPrice }), bidStatus, offerAmount: 110_000 };
   fakeServer.setRoute('GET /me/offers', () => createPage([item]));
 }
 
@@ -44,6 +45,27 @@ test('badge.update changes a leading auction to outbid', async () => {
   await emitServerEvent({ type: 'badge.update' });
 
   expect(await screen.findByText('You were outbid')).toBeOnTheScreen();
+});
+
+test('an outbid auction subscribes to its work', async () => {
+  serveOneOffer('outbid');
+
+  await renderApp('my-offers');
+
+  await waitFor(() =>
+    expect(FakeWebSocket.getSentFrames('work.subscribe')).toMatchObject([{ workId: 'work-1' }]),
+  );
+});
+
+test('offer.new updates the price of an outbid auction', async () => {
+  serveOneOffer('outbid');
+  await renderApp('my-offers');
+  await screen.findByText('₩120,000');
+  serveOneOffer('outbid', 140_000);
+
+  await emitServerEvent(createOfferEvent());
+
+  expect(await screen.findByText('₩140,000')).toBeOnTheScreen();
 });
 
 test('pressing an auction opens its offer field', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createAuction, createOfferEvent } from '../../dev/testing/auctionFixtures';
 import { fakeServer } from '../../dev/testing/fakeServer';
@@ -44,6 +44,20 @@ test('offer.new adds the offer to an empty history', async () => {
   serveOffers([OFFER]);
 
   await emitServerEvent(createOfferEvent());
+
+  expect(await screen.findByText('Q***')).toBeOnTheScreen();
+});
+
+test('offer.new during the initial fetch adds the offer', async () => {
+  serveOffers([]);
+  const staleResponse = new Promise((resolve) => setTimeout(resolve, 5000, createPage([])));
+  fakeServer.setRoute('GET /works/work-1/offers', () => staleResponse);
+  await renderApp('works/work-1/offers');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  serveOffers([OFFER]);
+
+  await emitServerEvent(createOfferEvent());
+  await act(() => jest.advanceTimersByTimeAsync(5000));
 
   expect(await screen.findByText('Q***')).toBeOnTheScreen();
 });

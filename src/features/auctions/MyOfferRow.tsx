@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { TimeTag } from '../../components/works/TimeTag';
 import { spacing } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useWorkSubscription } from '../../hooks/useRealtime';
 import type { MyOfferItem } from '../../services/api/generated';
 import { formatPrice } from '../../utils/format';
 
@@ -24,6 +25,12 @@ function getOfferDetail(item: MyOfferItem): string {
   return t('common.offerCount', { count: item.bidCount });
 }
 
+/** Without the subscription, an outbid viewer would miss later offers and their extensions. */
+function SubscribedTimeTag({ workId, endsAt }: { workId: string; endsAt: string }): ReactElement {
+  useWorkSubscription(workId);
+  return <TimeTag endsAt={endsAt} />;
+}
+
 export function MyOfferRow({ item }: { item: MyOfferItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -33,7 +40,7 @@ export function MyOfferRow({ item }: { item: MyOfferItem }): ReactElement {
         <View style={styles.statusRow}>
           <BidStatusPill status={item.bidStatus} />
           {item.status === 'active' && item.endsAt !== null ? (
-            <TimeTag endsAt={item.endsAt} />
+            <SubscribedTimeTag workId={item.id} endsAt={item.endsAt} />
           ) : (
             <AppText variant="secondary" color="onSurfaceVariant">
               {t(`workStatuses.${item.status}`)}

@@ -4,6 +4,7 @@ import { isOpenAuction } from './openAuction';
 import { useRealtimeEvent } from '../../hooks/useRealtime';
 import type { OfferNewEvent, WorkDetail } from '../../services/api/generated';
 import { getWorkOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import { invalidateAfterEvent } from '../../services/realtime/invalidateAfterEvent';
 
 function applyOffer(work: WorkDetail, event: OfferNewEvent): WorkDetail {
   const { highestOffer, bidCount, minimumAmount, endsAt, isHighestBidder } = event;
@@ -29,7 +30,7 @@ export function useOfferEvents(workId: string): void {
     );
     // A response in flight may predate the event and would overwrite it.
     if (!updatedWork || queryClient.isFetching({ queryKey })) {
-      void queryClient.invalidateQueries({ queryKey });
+      void invalidateAfterEvent(queryClient, queryKey);
     }
   });
 }

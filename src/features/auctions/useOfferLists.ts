@@ -13,14 +13,14 @@ import {
   listMyOffersQueryKey,
   listOffersQueryKey,
 } from '../../services/api/generated/@tanstack/react-query.gen';
+import { invalidateAfterEvent } from '../../services/realtime/invalidateAfterEvent';
 
 export function useOfferHistory(workId: string): PagedQuery<OfferHistoryItem> {
   const queryClient = useQueryClient();
   const path = { id: workId };
 
   function refetchHistory(event: { workId: string }): void {
-    const queryKey = listOffersQueryKey({ path: { id: event.workId } });
-    void queryClient.invalidateQueries({ queryKey });
+    void invalidateAfterEvent(queryClient, listOffersQueryKey({ path: { id: event.workId } }));
   }
 
   useWorkSubscription(workId);
@@ -36,11 +36,11 @@ export function useOfferHistory(workId: string): PagedQuery<OfferHistoryItem> {
 
 export function useMyOffers(status: BidStatus | undefined): PagedQuery<MyOfferItem> {
   const queryClient = useQueryClient();
-  const refetchOffers = (): void =>
-    void queryClient.invalidateQueries({ queryKey: listMyOffersQueryKey() });
+  const refetchOffers = (): void => void invalidateAfterEvent(queryClient, listMyOffersQueryKey());
 
-  // The leader receives `offer.new` without a subscription; any other change has a notification.
+  // Each row of a running auction subscribes to its work.
   useRealtimeEvent('offer.new', refetchOffers);
+  useRealtimeEvent('work.updated', refetchOffers);
   useRealtimeEvent('badge.update', refetchOffers);
   return usePagedQuery({
     queryKey: listMyOffersQueryKey({ query: { status } }),

@@ -6,6 +6,7 @@ import { createAccessToken, createAuthResult } from '../../../dev/testing/fixtur
 import { createAppServices } from '../appServices';
 import type { Credentials } from '../device/types';
 
+const CLOSING_READY_STATE = 2;
 const CREDENTIALS = { userId: 'buyer-1', refreshToken: 'refresh-token' };
 
 let realtime: RealtimeClient;
@@ -130,6 +131,19 @@ test('closeConnection during a reconnection delay opens no socket', async () => 
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(FakeWebSocket.instances).toHaveLength(1);
+});
+
+test('a late close event of a replaced socket keeps the client connected', async () => {
+  await connectClient();
+  const replacedSocket = FakeWebSocket.getOpenSocket();
+  replacedSocket.readyState = CLOSING_READY_STATE;
+  realtime.closeConnection();
+  realtime.openConnection();
+  await waitForNextSocket();
+
+  replacedSocket.close(4401);
+
+  expect(realtime.isConnected.getValue()).toBe(true);
 });
 
 test('the polyfill delivers events when the global MessageEvent is missing', async () => {

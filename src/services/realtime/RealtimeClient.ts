@@ -49,7 +49,10 @@ export class RealtimeClient {
       if (code === UNAUTHENTICATED_CLOSE_CODE && accessToken) {
         this.session.discardAccessToken(accessToken);
       }
-      this.handleClose();
+      // A socket that was already closing at closeConnection() reports after its successor opens.
+      if (socket === this.socket) {
+        this.handleClose();
+      }
     });
     this.socket = socket;
   }
