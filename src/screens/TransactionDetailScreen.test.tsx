@@ -43,6 +43,14 @@ test.each([
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
+test('declining the winner of an auction warns that it ends without a sale', async () => {
+  await renderTransaction({ ...SELLER_VIEW, origin: 'auction', allowedActions: ['decline'] });
+
+  await pressButton('Decline');
+
+  expect(await screen.findByText(/^The auction ends without a sale/)).toBeOnTheScreen();
+});
+
 test('cancelling without a reason shows the field error', async () => {
   await renderTransaction();
   await pressButton('Cancel request');

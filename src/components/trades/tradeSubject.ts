@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { StoredImage, TransactionSummary } from '../../services/api/generated';
 import type { IconName } from '../Icon';
 
-/** The work or commission that a trade concerns. `icon` stands in for a missing image. */
+/** The work or commission that a trade concerns. `icon` is the fallback for a missing image. */
 export interface TradeSubject {
   title: string;
   image: StoredImage | null | undefined;

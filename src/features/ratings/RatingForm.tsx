@@ -6,10 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { StarInput } from './StarInput';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/forms/FormFields';
 import { FormLayout } from '../../components/forms/FormLayout';
-import { BottomBar } from '../../components/layout/BottomBar';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { Notice } from '../../components/Notice';
 import { getTransactionSubject } from '../../components/trades/tradeSubject';
 import { spacing } from '../../constants/theme';
@@ -50,14 +49,11 @@ export function RatingForm({ transaction }: { transaction: TransactionDetail }):
   return (
     <FormLayout
       footer={
-        <BottomBar>
-          <Button
-            label={t(ownRating ? 'common.save' : 'ratings.submit')}
-            needsConnection
-            isLoading={submission.isPending}
-            onPress={handleSubmit((body) => submission.mutate({ path: { id }, body }))}
-          />
-        </BottomBar>
+        <SubmitBar
+          label={t(ownRating ? 'common.save' : 'ratings.submit')}
+          isLoading={submission.isPending}
+          onPress={handleSubmit((body) => submission.mutate({ path: { id }, body }))}
+        />
       }
     >
       <View style={styles.introduction}>

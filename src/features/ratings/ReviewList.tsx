@@ -27,7 +27,7 @@ function ReviewCard({ review }: { review: Review }): ReactElement {
         <View style={styles.text}>
           <AppText weight="semiBold">{formatUserName(rater)}</AppText>
           <AppText variant="caption" color="onSurfaceVariant">
-            {joinDetails(t(`ratings.raterRoles.${raterRole}`), formatRelativeTime(createdAt))}
+            {joinDetails(t(`transactions.roles.${raterRole}`), formatRelativeTime(createdAt))}
           </AppText>
         </View>
         <ReportRatingButton rating={review} rater={rater} />

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createAuction, getTimeAfter } from '../../../dev/testing/auctionFixtures';
 import { FakeFailure, fakeServer } from '../../../dev/testing/fakeServer';
 import { createWork } from '../../../dev/testing/fixtures';
 import { pressButton } from '../../../dev/testing/pressButton';
@@ -81,4 +82,11 @@ test.each([
   await renderApp('works/work-1');
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('an auction past endsAt that is still active says that its result is pending', async () => {
+  serveWork(createAuction({ endsAt: getTimeAfter(-1), minimumAmount: null, allowedActions: [] }));
+  await renderApp('works/work-1');
+
+  expect(await screen.findByText('Time is up. Confirming the result…')).toBeOnTheScreen();
 });

@@ -45,10 +45,11 @@ function RequestButton({ work, price }: { work: WorkDetail; price: number }): Re
 function UnavailableStatus({ work }: { work: WorkDetail }): ReactElement {
   const { t } = useTranslation();
   // An auction past endsAt is still active until the close job has run.
+  const isClosing = work.saleType === 'auction' && work.status === 'active';
   const status = work.status === 'reserved' || work.status === 'sold' ? work.status : 'ended';
   return (
     <AppText variant="secondary" color="onSurfaceVariant" isCentered style={styles.status}>
-      {t(`transactions.purchase.${status}`)}
+      {isClosing ? t('auctions.closing') : t(`transactions.purchase.${status}`)}
     </AppText>
   );
 }

@@ -27,7 +27,7 @@ interface TransactionProps {
 }
 
 function ConfirmedActionButton({
-  transaction: { id, counterparty, amount },
+  transaction: { id, origin, counterparty, amount },
   action,
 }: TransactionProps & { action: keyof typeof MUTATION_OPTIONS_BY_ACTION }): ReactElement {
   const { t } = useTranslation();
@@ -38,6 +38,10 @@ function ConfirmedActionButton({
   });
   const isDestructive = action === 'decline';
   const values = { name: formatUserName(counterparty), amount: formatPrice(amount) };
+  const message =
+    origin === 'auction' && action !== 'complete'
+      ? t(`transactions.actions.${action}.auctionMessage`, values)
+      : t(`transactions.actions.${action}.message`, values);
   return (
     <ActionButton
       variant={isDestructive ? 'neutral' : 'primary'}
@@ -46,7 +50,7 @@ function ConfirmedActionButton({
       onPress={() =>
         requestConfirmation({
           title: t(`transactions.actions.${action}.title`, values),
-          message: t(`transactions.actions.${action}.message`, values),
+          message,
           confirmLabel: t(`transactions.actions.${action}.confirm`),
           cancelLabel: t('transactions.actions.notNow'),
           isDestructive,

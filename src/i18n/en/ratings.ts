@@ -22,7 +22,6 @@ export const ratings = {
   ownRating: 'Your rating',
   receivedRating: 'Rating from {{name}}',
   hidden: 'A moderator hid this rating, so only you can see it.',
-  raterRoles: { buyer: 'Buyer', seller: 'Seller' },
   report: 'Report the review by {{name}}',
   emptyTitle: 'No reviews yet',
   emptyMessage: 'Reviews appear here after a completed trade.',

@@ -74,6 +74,7 @@ export const transactions = {
       label: 'Promise',
       title: 'Promise this work to {{name}}?',
       message: 'It is reserved for them at {{amount}}, and any other requests are declined.',
+      auctionMessage: 'You agree to sell it at their winning offer of {{amount}}.',
       confirm: 'Promise the sale',
       success: 'Promised. Arrange payment and delivery in chat.',
     },
@@ -81,6 +82,8 @@ export const transactions = {
       label: 'Decline',
       title: 'Decline this request?',
       message: 'We’ll let {{name}} know. This can’t be undone.',
+      auctionMessage:
+        'The auction ends without a sale, and we’ll let {{name}} know. This can’t be undone.',
       confirm: 'Decline request',
       success: 'You declined the request.',
     },

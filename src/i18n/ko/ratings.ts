@@ -31,7 +31,6 @@ export const ratings: Translation<typeof english> = {
   ownRating: '내가 남긴 평가',
   receivedRating: '{{name}} 님이 남긴 평가',
   hidden: '운영자가 숨긴 평가라서 나에게만 보여요.',
-  raterRoles: { buyer: '구매자', seller: '판매자' },
   report: '{{name}} 님의 후기 신고',
   emptyTitle: '아직 후기가 없어요',
   emptyMessage: '거래가 완료되면 후기가 여기에 모여요.',

@@ -77,6 +77,7 @@ export const transactions: Translation<typeof english> = {
       label: '거래 약속하기',
       title: '{{name}} 님과 거래를 약속할까요?',
       message: '작품이 {{amount}}에 예약되고, 다른 구매 요청은 모두 거절돼요.',
+      auctionMessage: '낙찰가 {{amount}}에 판매하기로 약속해요.',
       confirm: '약속하기',
       success: '거래를 약속했어요. 결제와 배송은 채팅으로 정하세요.',
     },
@@ -84,6 +85,8 @@ export const transactions: Translation<typeof english> = {
       label: '거절',
       title: '요청을 거절할까요?',
       message: '{{name}} 님에게 알려 드려요. 거절하면 되돌릴 수 없어요.',
+      auctionMessage:
+        '경매가 판매 없이 끝나고, {{name}} 님에게 알려 드려요. 거절하면 되돌릴 수 없어요.',
       confirm: '거절하기',
       success: '요청을 거절했어요.',
     },
