@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { Button } from './Button';
@@ -24,6 +24,23 @@ export interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'>
   ref?: Ref<FlashListRef<Item>>;
 }
 
+function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.footer}>
+      {query.isFetchingNextPage && <ActivityIndicator aria-label={t('states.loading')} />}
+      {query.isFetchNextPageError && !query.isFetching && (
+        <Button
+          variant="tinted"
+          size="small"
+          label={t('states.retryNextPage')}
+          onPress={() => loadNextPage(query)}
+        />
+      )}
+    </View>
+  );
+}
+
 /** A virtualized list with paging, pull to refresh and every loading, empty and error state. */
 export function PagedList<Item>({
   query,
@@ -34,59 +51,39 @@ export function PagedList<Item>({
   horizontalInset = 0,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
-  const { t } = useTranslation();
   const refreshControl = usePullToRefresh(query.refetch);
   const paddingBottom = useBottomInset();
-  const scrollProps = {
-    refreshControl,
-    onScroll: listProps.onScroll,
-    scrollEventThrottle: 16,
-    keyboardShouldPersistTaps: 'handled',
-    keyboardDismissMode: 'on-drag',
-  } as const;
-
-  if (!query.data?.length) {
-    return (
-      <ScrollView {...scrollProps} contentContainerStyle={[styles.stateContent, { paddingBottom }]}>
-        {header}
-        {query.data ? (
-          <StateView {...emptyState} />
-        ) : (
-          <QueryFallback query={query} skeleton={skeleton} errorTitle={errorTitle} />
-        )}
-      </ScrollView>
-    );
-  }
-
+  const fullWidthStyle = { marginHorizontal: -horizontalInset };
+  // One FlashList renders every state: remounting the header would cancel a press on it.
   return (
     <FlashList
-      {...scrollProps}
       data={query.data}
+      refreshControl={refreshControl}
+      scrollEventThrottle={16}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: horizontalInset, paddingBottom }}
+      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: horizontalInset, paddingBottom }}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={{ marginHorizontal: -horizontalInset }}
-      ListFooterComponent={
-        <View style={styles.footer}>
-          {query.isFetchingNextPage && <ActivityIndicator aria-label={t('states.loading')} />}
-          {query.isFetchNextPageError && !query.isFetching && (
-            <Button
-              variant="tinted"
-              size="small"
-              label={t('states.retryNextPage')}
-              onPress={() => loadNextPage(query)}
-            />
+      ListHeaderComponentStyle={fullWidthStyle}
+      ListEmptyComponent={
+        <View style={[styles.emptyContent, fullWidthStyle]}>
+          {query.data ? (
+            <StateView {...emptyState} />
+          ) : (
+            <QueryFallback query={query} skeleton={skeleton} errorTitle={errorTitle} />
           )}
         </View>
       }
+      ListFooterComponent={<NextPageStatus query={query} />}
       {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  stateContent: { flexGrow: 1 },
+  emptyContent: { flexGrow: 1 },
   footer: { alignItems: 'center', paddingVertical: spacing.sm },
 });
