@@ -2,6 +2,7 @@
 export const ACCOUNT_KEY_PREFIX = 'account.';
 
 export const storageKeys = {
+  installationMarker: 'installationMarker',
   preferences: 'preferences',
   photoPickerScreen: `${ACCOUNT_KEY_PREFIX}photoPickerScreen`,
   queryCache: `${ACCOUNT_KEY_PREFIX}queryCache`,

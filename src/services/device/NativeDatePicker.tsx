@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -15,6 +15,16 @@ export function NativeDatePicker({
 }: DatePickerProps): ReactElement {
   const { i18n } = useTranslation();
   const theme = useTheme();
+  // Android resets its open dialog to `value` whenever a callback prop changes identity.
+  const callbacksRef = useRef({ onSelect, onDismiss });
+  useEffect(() => {
+    callbacksRef.current = { onSelect, onDismiss };
+  });
+  const handleValueChange = useCallback(
+    (_event: unknown, date: Date) => callbacksRef.current.onSelect(date),
+    [],
+  );
+  const handleDismiss = useCallback(() => callbacksRef.current.onDismiss(), []);
   return (
     <DateTimePicker
       aria-label={title}
@@ -25,8 +35,8 @@ export function NativeDatePicker({
       locale={i18n.language}
       accentColor={theme.colors.primary}
       themeVariant={theme.dark ? 'dark' : 'light'}
-      onValueChange={(_event, date) => onSelect(date)}
-      onDismiss={onDismiss}
+      onValueChange={handleValueChange}
+      onDismiss={handleDismiss}
     />
   );
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Keychain from 'react-native-keychain';
 
 import { keychainTokenStore } from './keychainTokenStore';
@@ -24,6 +25,12 @@ test('reads the written credentials', async () => {
 
 test('reads null after deletion', async () => {
   await keychainTokenStore.deleteCredentials();
+
+  expect(await keychainTokenStore.readCredentials()).toBeNull();
+});
+
+test('reads null after a reinstallation that kept the keychain entry', async () => {
+  await AsyncStorage.clear();
 
   expect(await keychainTokenStore.readCredentials()).toBeNull();
 });

@@ -44,20 +44,38 @@ test('Pager reports the selected index', () => {
   expect(onIndexChange).toHaveBeenCalledWith(1);
 });
 
-test('DatePicker reports the selected date', () => {
-  const onSelect = jest.fn();
-  const selectedDate = new Date(2030, 0, 15);
-  render(
+function createDatePicker(onSelect = jest.fn()) {
+  const today = new Date();
+  return (
     <DatePicker
       title="Deadline"
-      value={new Date()}
-      minimumDate={new Date()}
+      value={today}
+      minimumDate={today}
       onSelect={onSelect}
       onDismiss={jest.fn()}
-    />,
+    />
   );
+}
+
+test('DatePicker reports the selected date to the latest onSelect', () => {
+  const onSelect = jest.fn();
+  const selectedDate = new Date(2030, 0, 15);
+  render(createDatePicker());
+  screen.rerender(createDatePicker(onSelect));
 
   fireEvent(screen.getByLabelText('Deadline'), 'valueChange', {}, selectedDate);
 
   expect(onSelect).toHaveBeenCalledWith(selectedDate);
 });
+
+test.each(['onValueChange', 'onDismiss'])(
+  'a re-render of DatePicker keeps the identity of %s',
+  (propName) => {
+    render(createDatePicker());
+    const previousCallback = screen.getByLabelText('Deadline').props[propName];
+
+    screen.rerender(createDatePicker());
+
+    expect(screen.getByLabelText('Deadline').props[propName]).toBe(previousCallback);
+  },
+);

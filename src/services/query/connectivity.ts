@@ -2,20 +2,27 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+async function applyHealthResponse(response: Response): Promise<boolean> {
+  const isHealthy = response.status === 200;
+  onlineManager.setOnline(isHealthy);
+  return isHealthy;
+}
+
 /** The app is online when its own server answers, and focused when it is in the foreground. */
 export function monitorConnectivity(apiUrl: string): void {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.status === 200,
+    reachabilityTest: applyHealthResponse,
     reachabilityShortTimeout: 3_000,
     useNativeReachability: false,
   });
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener(({ isInternetReachable }) => {
-      // null means that a probe is in progress.
-      if (typeof isInternetReachable === 'boolean') {
-        setOnline(isInternetReachable);
+      // On Android this can be the system's value despite `useNativeReachability`, so only a
+      // health response sets the app online. Each network change starts a new health request.
+      if (isInternetReachable === false) {
+        setOnline(false);
       }
     }),
   );
