@@ -74,6 +74,13 @@ class FakeServer {
     this.responders[route] = responder;
   }
 
+  /** Leaves every later request to a configured route pending. */
+  suspendRoutes(): void {
+    for (const route of Object.keys(this.responders)) {
+      this.setRoute(route, () => new Promise(() => {}));
+    }
+  }
+
   resetRoutes(): void {
     this.responders = { ...DEFAULT_RESPONDERS };
     this.requests = [];
