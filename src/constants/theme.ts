@@ -22,7 +22,7 @@ const lightColors = {
   outline: '#C9C9D4',
   outlineVariant: '#E8E8EC',
   onSurface: '#1A1A2E',
-  onSurfaceVariant: '#6C6C80',
+  onSurfaceVariant: '#6A6A7E',
   primary: '#1565C0',
   primaryTint: '#E6F1FC',
   onPrimary: '#FFFFFF',

@@ -10,6 +10,7 @@ import { useTheme } from '../context/ThemeContext';
 import { SendQueueProvider } from '../features/chat/SendQueueProvider';
 import { useLanguageSync } from '../features/notifications/useLanguageSync';
 import { usePushRegistration } from '../features/notifications/usePushRegistration';
+import { useOfflineAnnouncement } from '../hooks/useOfflineAnnouncement';
 import { useRealtimeConnection } from '../hooks/useRealtimeConnection';
 
 /** A leaf component, so that these hooks' state changes re-render no screen. */
@@ -17,6 +18,7 @@ function BackgroundTasks(): null {
   useRealtimeConnection();
   usePushRegistration();
   useLanguageSync();
+  useOfflineAnnouncement();
   return null;
 }
 

@@ -1,6 +1,6 @@
 import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Tabs } from './Tabs';
@@ -42,7 +42,15 @@ const Stack = createStackNavigator<RootStackParams>();
 export function RootStack(): ReactElement {
   const animation = useReducedMotion() ? 'none' : undefined;
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card, animation }}>
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        cardStyle: styles.card,
+        animation,
+        // The default disables swipe back when `animation` is 'none'.
+        gestureEnabled: Platform.OS === 'ios',
+      }}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="WorkDetail" component={WorkDetailScreen} />
       <Stack.Screen name="OfferHistory" component={OfferHistoryScreen} />

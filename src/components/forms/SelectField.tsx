@@ -90,6 +90,7 @@ export function SelectField<Value extends string>({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   value: { flex: 1 },
-  invisiblePicker: { ...StyleSheet.absoluteFill, opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  invisiblePicker: { ...StyleSheet.absoluteFill, opacity: 0.005 },
   wheelItem: { color: colors.onSurface, fontFamily: fontFamilies.regular },
 }));

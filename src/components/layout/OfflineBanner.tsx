@@ -15,7 +15,7 @@ export function OfflineBanner({ message }: { message?: string }): ReactElement |
     return null;
   }
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.banner}>
+    <View accessible role="alert" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={18} color="surface" />
       <AppText variant="secondary" weight="bold" color="surface">
         {t('states.offline')}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing, type Tone } from '../../constants/theme';
 import { AppText } from '../AppText';
@@ -16,8 +16,13 @@ export interface StateViewProps {
 
 /** An empty, error, offline, guest or not-found state, with one next step. */
 export function StateView({ icon, title, message, tone, action }: StateViewProps): ReactElement {
+  // Scrolls only when large text overflows, so an enclosing list keeps its pull to refresh.
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <IconCircle name={icon} size={88} tone={tone} />
       <AppText variant="heading" role="heading" isCentered style={styles.spaced}>
         {title}
@@ -26,7 +31,7 @@ export function StateView({ icon, title, message, tone, action }: StateViewProps
         {message}
       </AppText>
       {action && <Button {...action} style={styles.spaced} />}
-    </View>
+    </ScrollView>
   );
 }
 
