@@ -8,6 +8,7 @@ import { useServices } from '../context/ServicesContext';
 import { getWorkQueryKey } from '../services/api/generated/@tanstack/react-query.gen';
 import { measureClockOffset } from '../services/api/serverClock';
 import { invalidateTags } from '../services/query/invalidation';
+import { invalidateAfterEvent } from '../services/realtime/invalidateAfterEvent';
 
 /** Keeps the socket open while the app is online and in the foreground, and applies its events. */
 export function useRealtimeConnection(): void {
@@ -36,7 +37,7 @@ export function useRealtimeConnection(): void {
   }, [realtime, queryClient, userId, isOnline, isForeground]);
 
   const refetchWork = ({ workId }: { workId: string }): void =>
-    void queryClient.invalidateQueries({ queryKey: getWorkQueryKey({ path: { id: workId } }) });
+    void invalidateAfterEvent(queryClient, getWorkQueryKey({ path: { id: workId } }));
   const refetchTrades = (): void => invalidateTags(queryClient, ['transactions', 'commissions']);
 
   useRealtimeEvent('work.subscribed', refetchWork);
