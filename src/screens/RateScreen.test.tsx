@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { fakeServer } from '../../dev/testing/fakeServer';
 import { pressButton } from '../../dev/testing/pressButton';
@@ -35,6 +36,16 @@ test('submitting without stars asks for them', async () => {
   await pressButton('Submit rating');
 
   expect(await screen.findByText('Choose 1 to 5 stars.')).toBeOnTheScreen();
+});
+
+test('submitting without stars announces the error', async () => {
+  await renderRateScreen();
+
+  await pressButton('Submit rating');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Choose 1 to 5 stars.'),
+  );
 });
 
 test('a comment of 301 characters shows the limit', async () => {

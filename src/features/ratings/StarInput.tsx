@@ -1,7 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -22,6 +22,12 @@ export function StarInput({ stars, hasError, onChange }: StarInputProps): ReactE
   const { t } = useTranslation();
   const levelKey = LEVEL_KEYS[stars - 1];
   const caption = levelKey ? t(`ratings.levels.${levelKey}`) : t('ratings.starsPrompt');
+  const error = hasError ? t('ratings.starsRequired') : undefined;
+  useEffect(() => {
+    if (error) {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
   return (
     <View>
       <View role="radiogroup" aria-label={t('ratings.starsLabel')} style={styles.row}>
@@ -47,12 +53,11 @@ export function StarInput({ stars, hasError, onChange }: StarInputProps): ReactE
       </View>
       <AppText
         role={hasError ? 'alert' : undefined}
-        aria-live="polite"
         weight="semiBold"
         color={hasError ? 'error' : 'onSurfaceVariant'}
         isCentered
       >
-        {hasError ? t('ratings.starsRequired') : caption}
+        {error ?? caption}
       </AppText>
     </View>
   );

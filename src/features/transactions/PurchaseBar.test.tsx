@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createAuction, getTimeAfter } from '../../../dev/testing/auctionFixtures';
 import { FakeFailure, fakeServer } from '../../../dev/testing/fakeServer';
@@ -51,6 +52,21 @@ test('a price edit while the sheet is open leaves expectedPrice unchanged', asyn
     workId: 'work-1',
     expectedPrice: 50_000,
   });
+});
+
+test('a price edit is announced to a screen reader', async () => {
+  serveWork();
+  await renderApp('works/work-1');
+  await screen.findByRole('button', { name: 'Request purchase' });
+  serveWork({ price: 90_000 });
+
+  await emitServerEvent({ type: 'work.updated', workId: 'work-1' });
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'The price is now ₩90,000.',
+    ),
+  );
 });
 
 test('a request by a guest opens Sign in', async () => {

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { PurchaseSheet } from './PurchaseSheet';
 import { AppText } from '../../components/AppText';
@@ -54,6 +54,19 @@ function UnavailableStatus({ work }: { work: WorkDetail }): ReactElement {
   );
 }
 
+function usePriceAnnouncement(price: number | null): void {
+  const { t } = useTranslation();
+  const previousPrice = useRef(price);
+  useEffect(() => {
+    if (price !== null && price !== previousPrice.current) {
+      AccessibilityInfo.announceForAccessibility(
+        t('transactions.purchase.priceAnnouncement', { price: formatPrice(price) }),
+      );
+    }
+    previousPrice.current = price;
+  }, [price, t]);
+}
+
 /** The bottom bar of another user's work, unless it is a running auction. */
 export function PurchaseBar({ work }: { work: WorkDetail }): ReactElement {
   const { t } = useTranslation();
@@ -61,6 +74,7 @@ export function PurchaseBar({ work }: { work: WorkDetail }): ReactElement {
   const { id, transactionId } = work;
   const price = work.saleType === 'fixed' ? work.price : null;
   const canRequest = !transactionId && price !== null && work.allowedActions.includes('request');
+  usePriceAnnouncement(price);
 
   // A declined request changes the viewer's transactionId without a work.updated event.
   useRealtimeEvent('transaction.updated', (event) => {
@@ -73,7 +87,7 @@ export function PurchaseBar({ work }: { work: WorkDetail }): ReactElement {
     <BottomBar needsConnection={canRequest}>
       <ButtonRow>
         {price !== null && (
-          <View accessible aria-live="polite" style={styles.price}>
+          <View accessible style={styles.price}>
             <AppText variant="caption" color="onSurfaceVariant">
               {t('transactions.purchase.price')}
             </AppText>

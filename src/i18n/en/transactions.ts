@@ -111,6 +111,7 @@ export const transactions = {
   },
   purchase: {
     price: 'Price',
+    priceAnnouncement: 'The price is now {{price}}.',
     request: 'Request purchase',
     title: 'Confirm your request',
     explanation: 'Nothing is charged now. {{name}} has 72 hours to promise you the work.',

@@ -114,6 +114,7 @@ export const transactions: Translation<typeof english> = {
   },
   purchase: {
     price: '판매가',
+    priceAnnouncement: '지금 판매가는 {{price}}이에요.',
     request: '구매 요청',
     title: '구매를 요청할까요?',
     explanation: '지금 결제되는 금액은 없어요. {{name}} 님이 72시간 안에 거래를 약속할 수 있어요.',
