@@ -33,7 +33,7 @@ export function RateScreen({ route, navigation }: ScreenProps<'Rate'>): ReactEle
         >
           {(transaction) =>
             transaction.allowedActions.includes('rate') ? (
-              <RatingForm transaction={transaction} />
+              <RatingForm key={transaction.id} transaction={transaction} />
             ) : (
               <StateView
                 icon="star-outline"

@@ -83,7 +83,7 @@ export function TransactionDetailScreen({ route }: ScreenProps<'TransactionDetai
                 <TransactionRatings transaction={transaction} />
                 {['requested', 'promised'].includes(transaction.state) && <SafetyNotice />}
               </ScrollContent>
-              <TransactionActionBar transaction={transaction} />
+              <TransactionActionBar key={transaction.id} transaction={transaction} />
             </>
           )}
         </QueryView>
