@@ -12,13 +12,10 @@ import {
 } from '../../dev/testing/chat';
 import { fakeServer } from '../../dev/testing/fakeServer';
 import { createImage } from '../../dev/testing/fixtures';
+import { pressButton } from '../../dev/testing/pressButton';
 import { renderApp } from '../../dev/testing/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 beforeEach(() => serveChat([createMessage(1)]));
 

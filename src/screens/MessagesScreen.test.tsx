@@ -3,13 +3,16 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import {
   createMessage,
   receiveMessage,
+  refuseMessage,
   sendText,
   serveChat,
   serveConversationList,
 } from '../../dev/testing/chat';
 import { fakeServer } from '../../dev/testing/fakeServer';
 import { createPage } from '../../dev/testing/fixtures';
+import { pressButton } from '../../dev/testing/pressButton';
 import { renderApp, setOnline } from '../../dev/testing/renderApp';
+import { tapPushNotification } from '../../dev/testing/tapPushNotification';
 
 async function openUncachedChatOffline() {
   serveConversationList();
@@ -78,15 +81,44 @@ test('a row previews a queued message as sending', async () => {
   await openUncachedChatOffline();
   await sendText('Hello');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(await screen.findByRole('link', { name: /You: Hello · Sending…/ })).toBeOnTheScreen();
+});
+
+describe('a first message to a user', () => {
+  beforeEach(async () => {
+    fakeServer.setRoute('GET /conversations', () => createPage([]));
+    serveChat([], { id: null });
+    const { device } = await renderApp('messages');
+    await screen.findByText('No messages yet');
+    await tapPushNotification(device, 'chat/artist-1');
+    await screen.findByText('Say hello to Sea Studio');
+  });
+
+  test('is listed as sending while offline', async () => {
+    await setOnline(false);
+    await sendText('Hello');
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Sea Studio · You: Hello · Sending…')).toBeOnTheScreen();
+  });
+
+  test('is listed as not sent after a refusal', async () => {
+    await sendText('Hello');
+    await refuseMessage(0, 'blocked');
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Sea Studio · You: Hello · Not sent')).toBeOnTheScreen();
+  });
 });
 
 test('reopening a chat restores its draft', async () => {
   await openUncachedChatOffline();
   fireEvent.changeText(screen.getByLabelText('Message'), 'Draft');
-  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   await userEvent.press(await screen.findByText('It is framed.'));
 

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ConversationRow } from './ConversationRow';
+import { QueuedConversationRow } from './QueuedConversationRow';
+import { getRecipientIds } from './sendQueueStorage';
+import { useAllQueuedMessages } from './useSendQueue';
 import { Divider } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
 import { RowListSkeleton } from '../../components/states/Skeleton';
@@ -17,17 +21,24 @@ export function ConversationList(): ReactElement {
     queryKey: listConversationsQueryKey(),
     fetchPage: (cursor, signal) => listConversations({ query: { cursor }, signal }),
   });
+  const queuedRows = getRecipientIds(useAllQueuedMessages())
+    .filter((id) => !query.data?.some(({ counterparty }) => counterparty.id === id))
+    .map((id) => <QueuedConversationRow key={id} recipientId={id} />)
+    .reverse();
   return (
     <PagedList
       query={query}
+      header={<View>{queuedRows}</View>}
       keyExtractor={(conversation) => conversation.id}
-      renderItem={({ item }) => <ConversationRow conversation={item} />}
+      renderItem={({ item }) => (
+        <ConversationRow counterparty={item.counterparty} conversation={item} />
+      )}
       ItemSeparatorComponent={Divider}
       skeleton={<RowListSkeleton leading="avatar" />}
       errorTitle={t('chat.errorTitle')}
       emptyState={{
         icon: 'chatbubble-ellipses-outline',
-        title: t('chat.emptyTitle'),
+        title: t(queuedRows.length > 0 ? 'chat.noOtherChatsTitle' : 'chat.emptyTitle'),
         message: t('chat.emptyMessage'),
         action: {
           label: t('common.exploreWorks'),

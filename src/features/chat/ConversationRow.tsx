@@ -10,14 +10,20 @@ import { CountBadge } from '../../components/CountBadge';
 import { Touchable } from '../../components/Touchable';
 import { spacing } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { ConversationSummary } from '../../services/api/generated';
+import type { ConversationSummary, UserSummary } from '../../services/api/generated';
 import { formatUserName, joinDetails } from '../../utils/format';
 
+interface ConversationRowProps {
+  counterparty: Pick<UserSummary, 'id' | 'displayName' | 'avatarUrl' | 'isDeleted'>;
+  /** Omitted for a row that shows only queued messages. */
+  conversation?: ConversationSummary;
+}
+
 export function ConversationRow({
-  conversation: { counterparty, lastMessage, lastMessageAt, unreadCount },
-}: {
-  conversation: ConversationSummary;
-}): ReactElement {
+  counterparty,
+  conversation,
+}: ConversationRowProps): ReactElement {
+  const { lastMessage, lastMessageAt, unreadCount = 0 } = conversation ?? {};
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const queuedMessage = useQueuedMessages(counterparty.id).at(-1);
@@ -29,7 +35,7 @@ export function ConversationRow({
     message && formatMessageContent(message, isOwnMessage ? t('chat.you') : undefined);
   const status = queuedMessage
     ? formatMessageStatus(queuedMessage)
-    : formatConversationTime(lastMessageAt);
+    : lastMessageAt && formatConversationTime(lastMessageAt);
   return (
     <Touchable
       role="link"

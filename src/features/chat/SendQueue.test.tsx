@@ -18,15 +18,22 @@ import {
 } from '../../../dev/testing/chat';
 import { FakeFailure, fakeServer, NETWORK_FAILURE } from '../../../dev/testing/fakeServer';
 import { FakeWebSocket } from '../../../dev/testing/FakeWebSocket';
-import { createAuthResult, createCurrentUser, createImage } from '../../../dev/testing/fixtures';
+import {
+  createAuthResult,
+  createCurrentUser,
+  createImage,
+  createUserSummary,
+} from '../../../dev/testing/fixtures';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { setOnline } from '../../../dev/testing/renderApp';
+import { tapPushNotification } from '../../../dev/testing/tapPushNotification';
 import { getSendQueueKey } from '../../constants/storageKeys';
 
 const BLOCKED_TEXT = 'This member isn’t accepting messages or trades from you.';
 
 async function attachPhoto() {
-  await userEvent.press(screen.getByRole('button', { name: 'Attach a photo' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Choose from library' }));
+  await pressButton('Attach a photo');
+  await pressButton('Choose from library');
   await screen.findByLabelText(/^You: Photo/);
 }
 
@@ -120,6 +127,26 @@ test('an upload is retried after a network failure', async () => {
   expect(await waitForSentMessage(0)).toMatchObject({ imagePath: 'image-1' });
 });
 
+test.each([
+  ['slow', suspendUpload],
+  ['repeatedly failing', () => fakeServer.setRoute('POST /media', () => NETWORK_FAILURE)],
+])('a %s upload does not delay a message to another user', async (_description, serveUpload) => {
+  fakeServer.setRoute('GET /users/artist-2/conversation', () => ({
+    id: 'conversation-2',
+    counterparty: createUserSummary({ id: 'artist-2', displayName: 'Clay Studio' }),
+    sendErrorCode: null,
+  }));
+  const { device } = await renderChat();
+  serveUpload();
+  await attachPhoto();
+  await tapPushNotification(device, 'chat/artist-2');
+  await screen.findByRole('heading', { name: 'Clay Studio' });
+
+  await sendText('Hello');
+
+  expect(await waitForSentMessage(0)).toMatchObject({ conversationId: 'conversation-2' });
+});
+
 test('a refused upload shows the reason', async () => {
   fakeServer.setRoute('POST /media', () => new FakeFailure(422, 'corruptImage'));
   await renderChat();
@@ -146,7 +173,7 @@ describe('a refused message', () => {
   });
 
   test('is resent with its clientId by Retry', async () => {
-    await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await waitForSentMessage(1)).toEqual(getSentMessages()[0]);
   });

@@ -2,7 +2,12 @@ import { randomUUID } from 'expo-crypto';
 
 import { cacheMessage } from './messageCache';
 import { getRefusalCode, MessageSender } from './MessageSender';
-import { type QueuedMessage, readSendQueue, writeSendQueue } from './sendQueueStorage';
+import {
+  getRecipientIds,
+  type QueuedMessage,
+  readSendQueue,
+  writeSendQueue,
+} from './sendQueueStorage';
 import type { LocalPhoto } from '../../components/photos/compressPhoto';
 import type { ErrorCode } from '../../services/api/generated';
 import { getServerTime } from '../../services/api/serverClock';
@@ -12,17 +17,24 @@ import { Store } from '../../utils/Store';
 const MINIMUM_RETRY_DELAY_MS = 1000;
 export const MAXIMUM_RETRY_DELAY_MS = 30_000;
 
-/** One account's unacknowledged messages. They are persisted, and sent one at a time in order. */
+interface DeliveryState {
+  attempt: { clientId: string; controller: AbortController } | null;
+  retryTimer?: ReturnType<typeof setTimeout>;
+  retryDelayMs: number;
+}
+
+/**
+ * One account's unacknowledged messages, persisted on the device. Each recipient's messages are
+ * sent one at a time in order, independently of other recipients.
+ */
 export class SendQueue {
   readonly messages = new Store<QueuedMessage[]>([]);
   /** Typed but unsent text. It outlives the Chat screen, but not the process. */
   readonly draftByRecipientId = new Map<string, string>();
   private readonly sender: MessageSender;
+  private readonly deliveryByRecipientId = new Map<string, DeliveryState>();
   private isRunning = false;
   private lastOperation = Promise.resolve();
-  private attempt: { clientId: string; controller: AbortController } | null = null;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private retryDelayMs = MINIMUM_RETRY_DELAY_MS;
 
   constructor(
     private readonly services: AppServices,
@@ -36,13 +48,15 @@ export class SendQueue {
     this.isRunning = true;
     this.runInOrder(async () => {
       this.messages.setValue(await readSendQueue(this.userId));
-      this.sendNextMessage();
+      this.resumeDelivery();
     }).catch(this.services.device.crashReporter.reportError);
-    const unsubscribe = this.services.realtime.isConnected.subscribe(() => this.sendNextMessage());
+    const unsubscribe = this.services.realtime.isConnected.subscribe(() => this.resumeDelivery());
     return () => {
       this.isRunning = false;
-      this.attempt?.controller.abort();
-      clearTimeout(this.retryTimer);
+      for (const { attempt, retryTimer } of this.deliveryByRecipientId.values()) {
+        attempt?.controller.abort();
+        clearTimeout(retryTimer);
+      }
       unsubscribe();
     };
   }
@@ -63,10 +77,11 @@ export class SendQueue {
     this.setErrorCode(clientId, null);
   }
 
-  deleteMessage({ clientId, photo }: QueuedMessage): void {
+  deleteMessage({ clientId, recipientId, photo }: QueuedMessage): void {
     const { files, crashReporter } = this.services.device;
-    if (this.attempt?.clientId === clientId) {
-      this.attempt.controller.abort();
+    const { attempt } = this.getDeliveryState(recipientId);
+    if (attempt?.clientId === clientId) {
+      attempt.controller.abort();
     }
     this.setMessages(this.messages.getValue().filter((message) => message.clientId !== clientId));
     if (photo) {
@@ -99,26 +114,45 @@ export class SendQueue {
     if (this.isRunning) {
       this.messages.setValue(messages);
       writeSendQueue(this.userId, messages).catch(this.services.device.crashReporter.reportError);
-      this.sendNextMessage();
+      this.resumeDelivery();
     }
   }
 
-  private sendNextMessage(): void {
-    const message = this.messages.getValue().find(({ errorCode }) => errorCode === null);
+  private getDeliveryState(recipientId: string): DeliveryState {
+    let delivery = this.deliveryByRecipientId.get(recipientId);
+    if (!delivery) {
+      delivery = { attempt: null, retryDelayMs: MINIMUM_RETRY_DELAY_MS };
+      this.deliveryByRecipientId.set(recipientId, delivery);
+    }
+    return delivery;
+  }
+
+  private resumeDelivery(): void {
+    for (const recipientId of getRecipientIds(this.messages.getValue())) {
+      this.sendNextMessage(recipientId);
+    }
+  }
+
+  private sendNextMessage(recipientId: string): void {
+    const { attempt, retryTimer } = this.getDeliveryState(recipientId);
+    const message = this.messages
+      .getValue()
+      .find((candidate) => candidate.recipientId === recipientId && candidate.errorCode === null);
     const isConnected = this.services.realtime.isConnected.getValue();
-    if (message && isConnected && this.isRunning && !this.attempt) {
-      clearTimeout(this.retryTimer);
+    if (message && isConnected && this.isRunning && !attempt) {
+      clearTimeout(retryTimer);
       void this.attemptDelivery(message);
     }
   }
 
   private async attemptDelivery(message: QueuedMessage): Promise<void> {
+    const delivery = this.getDeliveryState(message.recipientId);
     const controller = new AbortController();
-    this.attempt = { clientId: message.clientId, controller };
+    delivery.attempt = { clientId: message.clientId, controller };
     const [result] = await Promise.allSettled([
       this.sender.sendMessage(message, controller.signal),
     ]);
-    this.attempt = null;
+    delivery.attempt = null;
     if (!this.isRunning) {
       return;
     }
@@ -126,18 +160,22 @@ export class SendQueue {
       this.handleFailure(message, result.reason);
       return;
     }
-    this.retryDelayMs = MINIMUM_RETRY_DELAY_MS;
+    delivery.retryDelayMs = MINIMUM_RETRY_DELAY_MS;
     cacheMessage(this.services.queryClient, message.recipientId, result.value);
     this.deleteMessage(message);
   }
 
-  private handleFailure(message: QueuedMessage, error: unknown): void {
+  private handleFailure({ clientId, recipientId }: QueuedMessage, error: unknown): void {
     const refusalCode = getRefusalCode(error);
     if (refusalCode) {
-      this.setErrorCode(message.clientId, refusalCode);
+      this.setErrorCode(clientId, refusalCode);
     } else {
-      this.retryTimer = setTimeout(() => this.sendNextMessage(), this.retryDelayMs);
-      this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAXIMUM_RETRY_DELAY_MS);
+      const delivery = this.getDeliveryState(recipientId);
+      delivery.retryTimer = setTimeout(
+        () => this.sendNextMessage(recipientId),
+        delivery.retryDelayMs,
+      );
+      delivery.retryDelayMs = Math.min(delivery.retryDelayMs * 2, MAXIMUM_RETRY_DELAY_MS);
     }
   }
 }

@@ -24,6 +24,10 @@ const storedQueueSchema = z.object({
 
 export type QueuedMessage = z.infer<typeof queuedMessageSchema>;
 
+export function getRecipientIds(messages: QueuedMessage[]): string[] {
+  return [...new Set(messages.map((message) => message.recipientId))];
+}
+
 export async function readSendQueue(userId: string): Promise<QueuedMessage[]> {
   const json = await AsyncStorage.getItem(getSendQueueKey(userId));
   return json === null ? [] : storedQueueSchema.parse(JSON.parse(json)).messages;

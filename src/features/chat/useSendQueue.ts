@@ -14,15 +14,19 @@ export function useSendQueue(): SendQueue {
   return queue;
 }
 
-/** The unacknowledged messages to one user, oldest first. */
-export function useQueuedMessages(recipientId: string): QueuedMessage[] {
+/** The unacknowledged messages to all users, oldest first. */
+export function useAllQueuedMessages(): QueuedMessage[] {
   const { messages: store } = useSendQueue();
   // An acknowledgement changes both the queue and the query cache; one batch renders them once.
   const subscribe = useCallback(
     (listener: () => void) => store.subscribe(notifyManager.batchCalls(listener)),
     [store],
   );
-  const messages = useSyncExternalStore(subscribe, store.getValue);
+  return useSyncExternalStore(subscribe, store.getValue);
+}
+
+export function useQueuedMessages(recipientId: string): QueuedMessage[] {
+  const messages = useAllQueuedMessages();
   return useMemo(
     () => messages.filter((message) => message.recipientId === recipientId),
     [messages, recipientId],
