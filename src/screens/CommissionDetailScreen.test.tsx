@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fakeServer } from '../../dev/testing/fakeServer';
 import { pressButton } from '../../dev/testing/pressButton';
 import { emitServerEvent, renderApp } from '../../dev/testing/renderApp';
+import { tapPushNotification } from '../../dev/testing/tapPushNotification';
 import {
   createCommission,
   PROMISED_FIELDS,
@@ -23,8 +24,9 @@ const ACCEPTED_FIELDS: Partial<CommissionDetail> = {
 
 async function renderCommission(overrides: Partial<CommissionDetail> = {}) {
   serveCommission(overrides);
-  await renderApp('commissions/commission-1');
+  const services = await renderApp('commissions/commission-1');
   await screen.findByText('A moon jar');
+  return services;
 }
 
 async function enterQuote(text: string) {
@@ -56,6 +58,25 @@ test('a quote of 999 shows the minimum price', async () => {
   await pressButton('Accept commission');
 
   expect(await screen.findByText('Enter at least ₩1,000.')).toBeOnTheScreen();
+});
+
+test('a link to another cached commission prefills the quote with its budget', async () => {
+  const { device } = await renderCommission({ allowedActions: ['accept'] });
+  fakeServer.setRoute('GET /commissions/commission-2', () =>
+    createCommission({
+      id: 'commission-2',
+      description: 'A cat',
+      budget: 50_000,
+      allowedActions: ['accept'],
+    }),
+  );
+  await tapPushNotification(device, 'commissions/commission-2');
+  await screen.findByText('A cat');
+
+  await tapPushNotification(device, 'commissions/commission-1');
+  await pressButton('Accept with a quote');
+
+  expect(await screen.findByLabelText('Quoted price')).toHaveDisplayValue('300,000');
 });
 
 test.each([

@@ -63,7 +63,8 @@ export function CommissionDetailScreen({ route }: ScreenProps<'CommissionDetail'
                   />
                 )}
               </ScrollContent>
-              <CommissionActionBar commission={commission} />
+              {/* A deep link can replace `commissionId` in place; the key resets the quote. */}
+              <CommissionActionBar key={commission.id} commission={commission} />
             </>
           )}
         </QueryView>

@@ -7,7 +7,7 @@ import { emitServerEvent, renderApp, setOnline } from '../../dev/testing/renderA
 
 const NEW_WORK_TEXT = 'Sea Studio listed a new work: “Surf at Hyeopjae”.';
 
-function serveOneNotification() {
+function serveOneNotification(overrides = {}) {
   const work = createWork();
   const notification = {
     id: 'notification-1',
@@ -20,6 +20,7 @@ function serveOneNotification() {
     amount: null,
     isRead: false,
     createdAt: new Date().toISOString(),
+    ...overrides,
   };
   fakeServer.setRoute('GET /notifications', () => createPage([notification]));
 }
@@ -45,6 +46,19 @@ test('pressing a notification marks it read', async () => {
   await waitFor(() =>
     expect(fakeServer.getRequests('POST /notifications/notification-1/read')).toHaveLength(1),
   );
+});
+
+test.each([
+  [{ transactionId: 'transaction-1' }, 'GET /transactions/transaction-1'],
+  [{ commissionId: 'commission-1' }, 'GET /commissions/commission-1'],
+  [{ workId: 'work-1' }, 'GET /works/work-1'],
+])('pressing a notification with %o loads %s', async (target, expectedRoute) => {
+  serveOneNotification(target);
+  await renderApp('notifications');
+
+  await userEvent.press(await screen.findByText(NEW_WORK_TEXT));
+
+  await waitFor(() => expect(fakeServer.getRequests(expectedRoute)).not.toHaveLength(0));
 });
 
 test('badge.update refetches the open list', async () => {

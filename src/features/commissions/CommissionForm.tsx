@@ -7,12 +7,12 @@ import { DeadlineField } from './DeadlineField';
 import { useCommissionForm } from './useCommissionForm';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Field } from '../../components/forms/Field';
 import { FormMoneyField, FormTextField } from '../../components/forms/FormFields';
 import { FormLayout } from '../../components/forms/FormLayout';
-import { BottomBar, ButtonRow } from '../../components/layout/BottomBar';
+import { SubmitBar } from '../../components/forms/SubmitBar';
+import { ButtonRow } from '../../components/layout/BottomBar';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { spacing } from '../../constants/theme';
 import type { ArtistProfile } from '../../services/api/generated';
@@ -26,14 +26,11 @@ export function CommissionForm({ artist }: { artist: ArtistProfile }): ReactElem
   return (
     <FormLayout
       footer={
-        <BottomBar>
-          <Button
-            label={t('commissions.form.submit')}
-            needsConnection
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </BottomBar>
+        <SubmitBar
+          label={t('commissions.form.submit')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
       <View style={styles.artist}>

@@ -1,9 +1,10 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakePush } from '../../../dev/testing/fakeDevice';
 import { fakeServer } from '../../../dev/testing/fakeServer';
 import { createCurrentUser } from '../../../dev/testing/fixtures';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { tapPushNotification } from '../../../dev/testing/tapPushNotification';
 
 const TOKEN_BODY = { token: 'ExponentPushToken[device-1]' };
 
@@ -57,9 +58,8 @@ test('a tap that launches the app opens the target screen', async () => {
 
 test('a tap while the app runs opens the target screen', async () => {
   const { device } = await renderApp('');
-  const [handleTap] = device.push.addTapListener.mock.lastCall;
 
-  await act(async () => handleTap('geolda://notifications'));
+  await tapPushNotification(device, 'notifications');
 
   expect(await screen.findByRole('heading', { name: 'Notifications' })).toBeOnTheScreen();
 });

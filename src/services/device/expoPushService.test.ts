@@ -64,3 +64,13 @@ test('reports only taps that carry a URL', () => {
 
   expect(listener.mock.calls).toEqual([['geolda://works/1']]);
 });
+
+test('a tap while the app runs clears the stored launch response', () => {
+  Notifications.clearLastNotificationResponse.mockClear();
+  expoPushService.addTapListener(jest.fn());
+  const [emitTap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+  emitTap(createTapResponse({ url: 'geolda://works/1' }));
+
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});

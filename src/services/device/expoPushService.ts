@@ -44,6 +44,8 @@ export const expoPushService: PushService = {
 
   addTapListener(listener) {
     const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+      // Otherwise getInitialUrl would return this tap when Android recreates the activity.
+      Notifications.clearLastNotificationResponse();
       const url = getTargetUrl(response);
       if (url) {
         listener(url);
