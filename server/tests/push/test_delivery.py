@@ -6,7 +6,10 @@ import pytest
 
 from geolda.clock import get_current_time
 from geolda.models.notification import Notification, NotificationType
+from geolda.models.push_token import PushToken
 from geolda.push.jobs import FIRST_RETRY_DELAY, MAXIMUM_ATTEMPT_COUNT
+from geolda.push.receipts import record_tickets
+from geolda.push.sender import PushResult
 
 
 @pytest.fixture
@@ -26,6 +29,17 @@ async def test_two_workers_send_each_push_once(create_notifications, run_push_jo
     await asyncio.gather(run_push_job(), run_push_job())
 
     assert len(expo_server.list_messages()) == 150
+
+
+async def test_concurrent_unregistered_tickets_delete_token_without_deadlock(
+    database, device_token
+):
+    ticket = PushResult(status="error", details={"error": "DeviceNotRegistered"})
+
+    await asyncio.gather(*(record_tickets(database, [(device_token, ticket)]) for _ in range(4)))
+
+    async with database.open_autocommit_session() as session:
+        assert await session.get(PushToken, device_token) is None
 
 
 async def test_request_holds_at_most_100_messages(create_notifications, run_push_job, expo_server):

@@ -71,8 +71,7 @@ async def send_push_request(
         return {push.notification_id for push in pushes} if is_retryable(error) else set()
 
     results = list(zip(pushes, tickets, strict=True))
-    async with database.begin_transaction() as session:
-        await record_tickets(session, [(push.message.to, ticket) for push, ticket in results])
+    await record_tickets(database, [(push.message.to, ticket) for push, ticket in results])
     return {
         push.notification_id
         for push, ticket in results
