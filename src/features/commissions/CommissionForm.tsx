@@ -9,6 +9,7 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Chip } from '../../components/Chip';
 import { Field } from '../../components/forms/Field';
+import { focusOnSubmit } from '../../components/forms/focusOnSubmit';
 import { FormMoneyField, FormTextField } from '../../components/forms/FormFields';
 import { FormLayout } from '../../components/forms/FormLayout';
 import { SubmitBar } from '../../components/forms/SubmitBar';
@@ -75,9 +76,7 @@ export function CommissionForm({ artist }: { artist: ArtistProfile }): ReactElem
         label={t('commissions.fields.sizeNote')}
         placeholder={t('commissions.form.sizePlaceholder')}
         autoComplete="off"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('budget')}
+        {...focusOnSubmit(form, 'budget')}
       />
       <FormMoneyField
         control={control}
