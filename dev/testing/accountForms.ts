@@ -1,4 +1,3 @@
-import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -16,7 +15,7 @@ export async function selectOption(label: string, value: string): Promise<void> 
   if (hasSheet) {
     await pressButton(new RegExp(`^${label}:`));
   }
-  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', value);
+  fireEvent(screen.UNSAFE_getByProps({ prompt: label }), 'valueChange', value);
   if (hasSheet) {
     await pressButton('Done');
   }

@@ -1,5 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { fakeServer } from './fakeServer';
 import { createImage, createPage, createWork } from './fixtures';
@@ -34,28 +33,7 @@ export async function openStep(name: 'Photos' | 'Details' | 'Price'): Promise<vo
   await userEvent.press(await screen.findByRole('tab', { name: new RegExp(name) }));
 }
 
-export function fillFields(textByLabel: Record<string, string>): void {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
-  }
-}
-
-export async function chooseCategory(category: string): Promise<void> {
-  if (Platform.OS === 'ios') {
-    await pressButton(/^Category/);
-  }
-  fireEvent(screen.UNSAFE_getByProps({ prompt: 'Category' }), 'valueChange', category);
-  if (Platform.OS === 'ios') {
-    await pressButton('Done');
-  }
-}
-
 export async function addPhoto(source = 'Choose from library'): Promise<void> {
   await pressButton('Add photo');
   await pressButton(source);
-}
-
-export async function findRequestBody(route: string): Promise<unknown> {
-  await waitFor(() => expect(fakeServer.getRequests(route)).not.toEqual([]));
-  return fakeServer.getRequests(route)[0]?.body;
 }

@@ -1,4 +1,4 @@
-/** Stand-ins for expo-image-picker and expo-image-manipulator. */
+/** Fakes of expo-image-picker and expo-image-manipulator. */
 import type { SaveOptions } from 'expo-image-manipulator';
 import type { ImagePickerAsset, ImagePickerResult } from 'expo-image-picker';
 

@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { fillFields, selectOption, waitForRequestBody } from '../../dev/testing/accountForms';
 import { fakeServer, NETWORK_FAILURE } from '../../dev/testing/fakeServer';
 import { createCurrentUser, createImage } from '../../dev/testing/fixtures';
+import { decodeFakeImage } from '../../dev/testing/photoMocks';
 import { pressButton } from '../../dev/testing/pressButton';
 import { emitServerEvent, renderApp } from '../../dev/testing/renderApp';
 
@@ -77,6 +78,16 @@ test('a picked photo is uploaded and saved as the avatar', async () => {
   await pickAvatar();
 
   expect(await saveProfile()).toMatchObject({ avatarPath: 'avatar-1' });
+});
+
+test('Save is disabled while a picked photo is being compressed', async () => {
+  decodeFakeImage.mockReturnValueOnce(new Promise(() => {}));
+  await renderApp('edit-profile');
+  await pressButton('Add photo');
+
+  await pressButton('Choose from library');
+
+  expect(await screen.findByRole('button', { name: 'Save', disabled: true })).toBeOnTheScreen();
 });
 
 test('a failed upload shows an error and keeps the photo for a retry', async () => {

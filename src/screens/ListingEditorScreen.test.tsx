@@ -1,14 +1,12 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { fakeServer, NETWORK_FAILURE } from '../../dev/testing/fakeServer';
+import { fillFields, selectOption, waitForRequestBody } from '../../dev/testing/accountForms';
+import { FakeFailure, fakeServer, NETWORK_FAILURE } from '../../dev/testing/fakeServer';
 import {
   addPhoto,
-  chooseCategory,
   createDraft,
   createOwnWork,
-  fillFields,
-  findRequestBody,
   openStep,
   serveEditorRoutes,
 } from '../../dev/testing/listings';
@@ -22,10 +20,10 @@ async function fillNewListing() {
   await addPhoto();
   await screen.findByLabelText('Photo 1');
   await pressButton('Continue');
-  fillFields({ Title: 'Sunset', Medium: 'Crayon', Width: '60,5', Height: '45' });
-  await chooseCategory('painting');
+  await fillFields({ Title: 'Sunset', Medium: 'Crayon', Width: '60,5', Height: '45' });
+  await selectOption('Category', 'painting');
   await pressButton('Continue');
-  fillFields({ Price: '50000' });
+  await fillFields({ Price: '50000' });
 }
 
 test('Publish sends the values of all three steps', async () => {
@@ -33,7 +31,7 @@ test('Publish sends the values of all three steps', async () => {
 
   await pressButton('Publish');
 
-  expect(await findRequestBody('POST /works')).toMatchObject({
+  expect(await waitForRequestBody('POST /works')).toMatchObject({
     imagePaths: ['upload-1'],
     title: 'Sunset',
     category: 'painting',
@@ -60,16 +58,46 @@ test('a retry after a failed publish creates no second draft', async () => {
   expect(fakeServer.getRequests('POST /works')).toHaveLength(1);
 });
 
+test('a retry after a lost publish response reports the running auction', async () => {
+  fakeServer.setRoute('POST /works/work-1/publish', () => NETWORK_FAILURE);
+  await renderApp('editor/work-1');
+  await openStep('Price');
+  await pressButton('Publish');
+  await screen.findByText('Check your connection and try again.');
+  serveEditorRoutes(createOwnWork({ allowedActions: ['withdraw'] }));
+  fakeServer.setRoute('PATCH /works/work-1', () => new FakeFailure(409, 'workNotEditable'));
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText('Your work is on sale.')).toBeOnTheScreen();
+});
+
+test('a publish that finishes after the editor was closed keeps the current screen', async () => {
+  let resolvePublish = () => {};
+  const response = new Promise((resolve) => (resolvePublish = () => resolve(createOwnWork())));
+  fakeServer.setRoute('POST /works/work-1/publish', () => response);
+  await renderApp('editor/work-1');
+  await openStep('Price');
+  await pressButton('Publish');
+  await waitForRequestBody('POST /works/work-1/publish');
+  await pressButton('Close');
+
+  await act(async () => resolvePublish());
+
+  await screen.findByText('Your work is on sale.');
+  expect(screen.getByRole('tab', { name: 'Sell' })).toBeOnTheScreen();
+});
+
 test('an auction sends its pricing and no fixed price', async () => {
   await renderApp('editor/work-1');
   await openStep('Price');
   await userEvent.press(screen.getByRole('radio', { name: 'Auction' }));
-  fillFields({ 'Starting price': '100000', 'Minimum increment': '5000' });
+  await fillFields({ 'Starting price': '100000', 'Minimum increment': '5000' });
   await pressButton('One day longer');
 
   await pressButton('Publish');
 
-  expect(await findRequestBody('PATCH /works/work-1')).toMatchObject({
+  expect(await waitForRequestBody('PATCH /works/work-1')).toMatchObject({
     saleType: 'auction',
     price: null,
     startPrice: 100_000,
@@ -103,7 +131,7 @@ test('publishing asks for push permission', async () => {
 test('Save draft with only a title opens the drafts', async () => {
   await renderApp('editor');
   await openStep('Details');
-  fillFields({ Title: 'Sunset' });
+  await fillFields({ Title: 'Sunset' });
 
   await pressButton('Save draft');
 

@@ -76,17 +76,16 @@ async def test_every_character_of_the_normalized_password_is_compared(
     assert response.status_code == expected_status
 
 
-@pytest.mark.parametrize(
-    ("status", "expected_status"), [(UserStatus.HIDDEN, 200), (UserStatus.DELETION_REQUESTED, 401)]
-)
-async def test_hidden_account_can_sign_in_and_deleted_account_cannot(
-    create_account, sign_in, status, expected_status
-):
-    await create_account(status=status)
+async def test_hidden_account_can_sign_in(create_account, sign_in):
+    await create_account(status=UserStatus.HIDDEN)
 
-    response = await sign_in()
+    assert (await sign_in()).status_code == 200
 
-    assert response.status_code == expected_status
+
+async def test_deleted_account_returns_401(create_account, sign_in):
+    await create_account(status=UserStatus.DELETION_REQUESTED)
+
+    assert (await sign_in()).status_code == 401
 
 
 async def test_password_replaced_during_verification_is_refused(

@@ -19,7 +19,12 @@ async def test_relist_copies_work_into_draft(relist_work, create_work, status):
 
     draft = await relist_work(work)
 
-    expected = {"status": "draft", "title": work.title, "imagePaths": work.image_paths}
+    expected = {
+        "status": "draft",
+        "title": work.title,
+        "imagePaths": work.image_paths,
+        "colors": ["blue"],
+    }
     assert {name: draft[name] for name in expected} == expected
 
 

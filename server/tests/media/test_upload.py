@@ -148,10 +148,14 @@ async def test_upload_past_rate_limit_returns_429(upload_file, monkeypatch):
 
 
 @pytest.mark.usefixtures("full_disk")
-async def test_full_disk_returns_503_and_leaves_no_row(upload_file, fetch_rows):
-    response = await upload_file()
+async def test_full_disk_returns_503(upload_file):
+    assert (await upload_file()).status_code == 503
 
-    assert response.status_code == 503
+
+@pytest.mark.usefixtures("full_disk")
+async def test_full_disk_leaves_no_row(upload_file, fetch_rows):
+    await upload_file()
+
     assert await fetch_rows(select(Media)) == []
 
 

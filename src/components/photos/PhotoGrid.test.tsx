@@ -1,12 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { waitForRequestBody } from '../../../dev/testing/accountForms';
 import { FakeFailure, fakeServer, NETWORK_FAILURE } from '../../../dev/testing/fakeServer';
-import {
-  addPhoto,
-  findRequestBody,
-  openStep,
-  serveEditorRoutes,
-} from '../../../dev/testing/listings';
+import { addPhoto, openStep, serveEditorRoutes } from '../../../dev/testing/listings';
 import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
 
@@ -20,7 +16,7 @@ async function addSecondPhoto(uploadResponse?: unknown) {
   }
   await renderApp('editor/work-1');
   await addPhoto();
-  await findRequestBody('POST /media');
+  await waitForRequestBody('POST /media');
   return fakeServer.getRequests('POST /media')[0].config;
 }
 
@@ -53,7 +49,7 @@ test('Retry uploads a failed photo', async () => {
   await pressButton('Retry photo 2');
   await pressButton('Save draft');
 
-  expect(await findRequestBody('PATCH /works/work-1')).toMatchObject({
+  expect(await waitForRequestBody('PATCH /works/work-1')).toMatchObject({
     imagePaths: ['image-1', 'upload-2'],
   });
 });
@@ -64,7 +60,7 @@ test('Set as cover moves the photo to the front', async () => {
   await pressButton('Set as cover: photo 2');
   await pressButton('Save draft');
 
-  expect(await findRequestBody('PATCH /works/work-1')).toMatchObject({
+  expect(await waitForRequestBody('PATCH /works/work-1')).toMatchObject({
     imagePaths: ['upload-1', 'image-1'],
   });
 });

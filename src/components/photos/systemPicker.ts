@@ -21,7 +21,9 @@ export async function launchSystemPicker(
  * Android can destroy the activity while the picker is open, and keeps the result for the next
  * start. Only the screen that opened the picker gets it, so a photo never reaches another chat.
  */
-export async function takePendingAssets(screenId: string): Promise<ImagePicker.ImagePickerAsset[]> {
+export async function consumePendingAssets(
+  screenId: string,
+): Promise<ImagePicker.ImagePickerAsset[]> {
   if ((await AsyncStorage.getItem(storageKeys.photoPickerScreen)) !== screenId) {
     return [];
   }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LocalPhoto } from './compressPhoto';
 import { ICON_BY_SOURCE, PhotoPermissionSheet } from './PhotoPermissionSheet';
-import { launchSystemPicker, takePendingAssets } from './systemPicker';
+import { consumePendingAssets, launchSystemPicker } from './systemPicker';
 import { usePhotoImport } from './usePhotoImport';
 import { useDevice } from '../../context/ServicesContext';
 import type { MediaPurpose } from '../../services/api/generated';
@@ -42,7 +42,7 @@ export function usePhotoPicker({
   const [deniedSource, setDeniedSource] = useState<PhotoSource>('library');
   const closeSheet = (): void => setOpenSheet(null);
 
-  const importPendingPhotos = useEffectEvent(() => importPhotos(takePendingAssets(screenId)));
+  const importPendingPhotos = useEffectEvent(() => importPhotos(consumePendingAssets(screenId)));
   useEffect(() => {
     void importPendingPhotos();
   }, []);

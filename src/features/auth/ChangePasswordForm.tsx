@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CurrentPasswordField, NewPasswordField } from './CredentialFields';
 import { Button } from '../../components/Button';
+import { focusOnSubmit } from '../../components/forms/focusOnSubmit';
 import { FormLayout } from '../../components/forms/FormLayout';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { Notice } from '../../components/Notice';
@@ -37,21 +38,14 @@ export function ChangePasswordForm(): ReactElement {
   return (
     <FormLayout
       footer={
-        <SubmitBar
-          label={t('auth.change.title')}
-
-          isLoading={isPending}
-          onPress={submitForm}
-        />
+        <SubmitBar label={t('auth.change.title')} isLoading={isPending} onPress={submitForm} />
       }
     >
       <CurrentPasswordField
         control={form.control}
         name="currentPassword"
         label={t('auth.change.currentPassword')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('newPassword')}
+        {...focusOnSubmit(form, 'newPassword')}
       />
       <NewPasswordField
         control={form.control}

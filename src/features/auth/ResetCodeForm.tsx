@@ -8,6 +8,7 @@ import { NewPasswordField } from './CredentialFields';
 import { FormHeading } from './FormHeading';
 import { useSignIn } from './useSignIn';
 import { Button } from '../../components/Button';
+import { focusOnSubmit } from '../../components/forms/focusOnSubmit';
 import { FormTextField } from '../../components/forms/FormFields';
 import { FormLayout } from '../../components/forms/FormLayout';
 import { SubmitBar } from '../../components/forms/SubmitBar';
@@ -55,12 +56,7 @@ export function ResetCodeForm({ email, onChangeEmail }: ResetCodeFormProps): Rea
   return (
     <FormLayout
       footer={
-        <SubmitBar
-          label={t('auth.reset.submit')}
-
-          isLoading={isPending}
-          onPress={submitForm}
-        />
+        <SubmitBar label={t('auth.reset.submit')} isLoading={isPending} onPress={submitForm} />
       }
     >
       <IconCircle name="mail-unread-outline" size={56} />
@@ -76,9 +72,7 @@ export function ResetCodeForm({ email, onChangeEmail }: ResetCodeFormProps): Rea
         isEmphasized
         inputMode="numeric"
         autoComplete="one-time-code"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('newPassword')}
+        {...focusOnSubmit(form, 'newPassword')}
       />
       <NewPasswordField
         control={form.control}

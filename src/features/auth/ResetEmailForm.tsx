@@ -36,12 +36,7 @@ export function ResetEmailForm({
   return (
     <FormLayout
       footer={
-        <SubmitBar
-          label={t('auth.reset.sendCode')}
-
-          isLoading={isPending}
-          onPress={submitForm}
-        />
+        <SubmitBar label={t('auth.reset.sendCode')} isLoading={isPending} onPress={submitForm} />
       }
     >
       <IconCircle name="key-outline" size={56} />

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { CurrentPasswordField, EmailField } from './CredentialFields';
 import { useSignIn } from './useSignIn';
 import { Button } from '../../components/Button';
+import { focusOnSubmit } from '../../components/forms/focusOnSubmit';
 import { OfflineHint } from '../../components/layout/BottomBar';
 import { spacing } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -33,9 +34,7 @@ export function SignInForm(): ReactElement {
         control={form.control}
         name="email"
         label={t('auth.email')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...focusOnSubmit(form, 'password')}
       />
       <View style={styles.actions}>
         <CurrentPasswordField

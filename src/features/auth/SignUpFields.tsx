@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { EmailField, NewPasswordField } from './CredentialFields';
 import type { SignUpInput, SignUpOutput } from './signUpSchema';
+import { focusOnSubmit } from '../../components/forms/focusOnSubmit';
 import { FormSelectField, FormTextField } from '../../components/forms/FormFields';
 import { getRegionOptions } from '../../components/forms/options';
 import { zSignUpRequest } from '../../services/api/generated/zod.gen';
 
 export function SignUpFields({
-  form: { control, setFocus },
+  form,
 }: {
   form: UseFormReturn<SignUpInput, unknown, SignUpOutput>;
 }): ReactElement {
@@ -17,23 +18,19 @@ export function SignUpFields({
   return (
     <>
       <EmailField
-        control={control}
+        control={form.control}
         name="email"
         label={t('auth.email')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        {...focusOnSubmit(form, 'password')}
       />
       <NewPasswordField
-        control={control}
+        control={form.control}
         name="password"
         label={t('auth.password')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('displayName')}
+        {...focusOnSubmit(form, 'displayName')}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="displayName"
         label={t('myPage.profile.displayName')}
         hint={t('myPage.profile.displayNameHint')}
@@ -42,14 +39,14 @@ export function SignUpFields({
         returnKeyType="done"
       />
       <FormSelectField
-        control={control}
+        control={form.control}
         name="region"
         label={t('myPage.profile.region')}
         placeholder={t('myPage.profile.regionPlaceholder')}
         options={getRegionOptions()}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="birthYear"
         label={t('auth.signUp.birthYear')}
         placeholder={t('auth.signUp.birthYearPlaceholder')}

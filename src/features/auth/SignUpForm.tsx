@@ -56,7 +56,6 @@ export function SignUpForm(): ReactElement {
       footer={
         <SubmitBar
           label={t('auth.signUp.submit')}
-
           isLoading={isPending}
           onPress={form.handleSubmit(submitRequest)}
         />

@@ -22,7 +22,7 @@ export function useOwnerActions(work: WorkDetail): ButtonProps[] {
   const openEditor = useOpenEditor();
   const requestConfirmation = useConfirmation();
   const path = { id: work.id };
-  const deletion = useDeleteDraft(work, () => navigation.goBack());
+  const deletion = useDeleteDraft(work, closeScreen);
   const withdrawal = useApiMutation({
     ...withdrawWorkMutation(),
     successMessage: t('listings.owner.withdraw.done'),
@@ -32,6 +32,13 @@ export function useOwnerActions(work: WorkDetail): ButtonProps[] {
     successMessage: t('listings.owner.relisted'),
     onSuccess: (draft) => openEditor(draft.id),
   });
+
+  function closeScreen(): void {
+    // If the user left during the request, goBack() would close another screen.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
 
   function confirmWithdrawal(): void {
     requestConfirmation({

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import type { LocalPhoto } from '../../components/photos/compressPhoto';
-import { usePhotoPicker } from '../../components/photos/usePhotoPicker';
+import type { PhotoPicker } from '../../components/photos/usePhotoPicker';
 import { radii, spacing } from '../../constants/theme';
 import type { CurrentUser } from '../../services/api/generated';
 
@@ -17,15 +17,12 @@ export type AvatarChange = 'unchanged' | 'removed' | LocalPhoto;
 interface AvatarEditorProps {
   user: CurrentUser;
   value: AvatarChange;
-  onChange(value: AvatarChange): void;
+  picker: PhotoPicker;
+  onRemove(): void;
 }
 
-export function AvatarEditor({ user, value, onChange }: AvatarEditorProps): ReactElement {
+export function AvatarEditor({ user, value, picker, onRemove }: AvatarEditorProps): ReactElement {
   const { t } = useTranslation();
-  const picker = usePhotoPicker({
-    purpose: 'avatar',
-    onPick: ([photo]) => photo && onChange(photo),
-  });
   const localUri = typeof value === 'object' ? value.uri : null;
   const avatarUrl = value === 'unchanged' ? user.avatarUrl : null;
   const hasPhoto = Boolean(localUri ?? avatarUrl);
@@ -50,7 +47,7 @@ export function AvatarEditor({ user, value, onChange }: AvatarEditorProps): Reac
             variant="neutral"
             size="small"
             label={t('myPage.profile.removePhoto')}
-            onPress={() => onChange('removed')}
+            onPress={onRemove}
           />
         )}
       </View>

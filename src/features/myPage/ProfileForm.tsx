@@ -3,11 +3,13 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type AvatarChange, AvatarEditor } from './AvatarEditor';
+import { focusOnSubmit } from '../../components/forms/focusOnSubmit';
 import { FormSelectField, FormTextField } from '../../components/forms/FormFields';
 import { FormLayout } from '../../components/forms/FormLayout';
 import { getRegionOptions } from '../../components/forms/options';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { SwitchRow } from '../../components/forms/SwitchRow';
+import { usePhotoPicker } from '../../components/photos/usePhotoPicker';
 import { useDevice } from '../../context/ServicesContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -50,6 +52,10 @@ export function ProfileForm({ user }: { user: CurrentUser }): ReactElement {
     resetOptions: { keepDirtyValues: true },
   });
   const [avatar, setAvatar] = useState<AvatarChange>('unchanged');
+  const picker = usePhotoPicker({
+    purpose: 'avatar',
+    onPick: ([photo]) => photo && setAvatar(photo),
+  });
   const hasEditedFields = Object.keys(form.formState.dirtyFields).length > 0;
   const allowLeaving = useUnsavedInputGuard(hasEditedFields || avatar !== 'unchanged');
   const { mutate, isPending } = useApiMutation({
@@ -68,13 +74,18 @@ export function ProfileForm({ user }: { user: CurrentUser }): ReactElement {
       footer={
         <SubmitBar
           label={t('common.save')}
-
           isLoading={isPending}
+          isDisabled={picker.isPreparing}
           onPress={submitForm}
         />
       }
     >
-      <AvatarEditor user={user} value={avatar} onChange={setAvatar} />
+      <AvatarEditor
+        user={user}
+        value={avatar}
+        picker={picker}
+        onRemove={() => setAvatar('removed')}
+      />
       <FormTextField
         control={form.control}
         name="displayName"
@@ -82,9 +93,7 @@ export function ProfileForm({ user }: { user: CurrentUser }): ReactElement {
         hint={t('myPage.profile.displayNameHint')}
         characterLimit={formSchema.shape.displayName.maxLength}
         textContentType="nickname"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('bio')}
+        {...focusOnSubmit(form, 'bio')}
       />
       <FormTextField
         control={form.control}

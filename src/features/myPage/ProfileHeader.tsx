@@ -67,7 +67,7 @@ export function GuestHeader(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <View style={styles.guest}>
-      <View style={[styles.row, styles.greeting]}>
+      <View style={[styles.row, styles.guestHeading]}>
         <IconCircle name="person-outline" size={AVATAR_SIZE} />
         <View style={styles.text}>
           <AppText variant="heading">{t('myPage.guestTitle')}</AppText>
@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
   fullWidth: { width: '100%' },
   guest: { gap: spacing.sm },
-  greeting: { marginBottom: spacing.sm },
+  guestHeading: { marginBottom: spacing.sm },
 });

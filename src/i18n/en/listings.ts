@@ -29,6 +29,8 @@ export const listings = {
     sizeHint: 'Optional. With a size, buyers can find the work by the space on their wall.',
     descriptionPlaceholder: 'The story behind it, its condition, whether it’s framed…',
     incompleteSize: 'Enter both width and height.',
+    invalidNumber: 'Enter just one number.',
+    invalidYear: 'Enter a four-digit year, {{year}} or earlier.',
     incrementHint: 'Each offer must beat the last by at least this much.',
     dayCount_one: '{{count}} day',
     dayCount_other: '{{count}} days',

@@ -33,6 +33,8 @@ export const listings: Translation<typeof english> = {
     sizeHint: '선택 사항이에요. 크기를 적으면 벽에 맞는 작품을 찾는 구매자에게도 보여요.',
     descriptionPlaceholder: '작품에 담긴 이야기, 상태, 액자 포함 여부 등',
     incompleteSize: '가로와 세로를 모두 적어 주세요.',
+    invalidNumber: '숫자 하나만 적어 주세요.',
+    invalidYear: '{{year}}년까지의 연도를 네 자리로 적어 주세요.',
     incrementHint: '새 입찰은 최고가보다 이만큼 이상 높아야 해요.',
     dayCount: '{{count}}일',
     shorten: '하루 줄이기',

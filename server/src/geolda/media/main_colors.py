@@ -49,7 +49,7 @@ def classify_color(hue: float, saturation: float, value: float) -> Color:
     return Color.PURPLE if hue < 310 or value < 0.6 else Color.PINK
 
 
-def weigh_colors(image: Image.Image) -> Counter[Color]:
+def compute_color_weights(image: Image.Image) -> Counter[Color]:
     # Nearest-neighbor sampling, because blending adjacent strokes would invent colors.
     samples = image.resize(SAMPLE_SIZE, Image.Resampling.NEAREST).convert("HSV")
     weights: Counter[Color] = Counter()
@@ -63,7 +63,7 @@ def compute_main_colors(image: Image.Image) -> list[Color]:
     """Return one to three colors of an RGB image, the most prominent first."""
     # The center counts twice, because the edges of an object's photo show only its backdrop.
     center = ImageOps.crop(image, (image.width // 5, image.height // 5))
-    weights = weigh_colors(image) + weigh_colors(center)
+    weights = compute_color_weights(image) + compute_color_weights(center)
     minimum_weight = min(weights.total() * MINIMUM_COLOR_SHARE, max(weights.values()))
     ranking = weights.most_common(MAXIMUM_COLOR_COUNT)
     return [color for color, weight in ranking if weight >= minimum_weight]

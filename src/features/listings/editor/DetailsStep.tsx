@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { bindField, focusOnSubmit } from './fieldProps';
+import { bindField } from './fieldProps';
 import type { ListingForm } from './listingForm';
 import { fieldLimits } from './listingSchema';
 import { AppText } from '../../../components/AppText';
+import { focusOnSubmit } from '../../../components/forms/focusOnSubmit';
 import { FormSelectField, FormTextField } from '../../../components/forms/FormFields';
 import { getCategoryOptions, getRegionOptions } from '../../../components/forms/options';
 import { spacing } from '../../../constants/theme';

@@ -3,8 +3,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DurationField } from './DurationField';
-import { bindField, focusOnSubmit } from './fieldProps';
+import { bindField } from './fieldProps';
 import type { ListingEditorState } from './useListingEditor';
+import { focusOnSubmit } from '../../../components/forms/focusOnSubmit';
 import { FormMoneyField } from '../../../components/forms/FormFields';
 import { SegmentedControl } from '../../../components/forms/SegmentedControl';
 import { Notice } from '../../../components/Notice';

@@ -32,7 +32,7 @@ export function StepIndicator({
         return (
           <Fragment key={step}>
             {index > 0 && (
-              <View style={[styles.connector, index <= currentIndex && styles.reached]} />
+              <View style={[styles.connector, index <= currentIndex && styles.highlighted]} />
             )}
             <Touchable
               role="tab"
@@ -41,7 +41,7 @@ export function StepIndicator({
               onPress={() => onSelect(step)}
               style={styles.step}
             >
-              <View style={[styles.circle, (isCurrent || isDone) && styles.reached]}>
+              <View style={[styles.circle, (isCurrent || isDone) && styles.highlighted]}>
                 {isDone ? (
                   <Icon name="checkmark" size={15} color="onPrimary" />
                 ) : (
@@ -81,5 +81,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceVariant,
   },
   connector: { flexGrow: 1, height: 2, backgroundColor: colors.outlineVariant },
-  reached: { backgroundColor: colors.primary },
+  highlighted: { backgroundColor: colors.primary },
 }));

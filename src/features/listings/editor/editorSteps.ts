@@ -37,6 +37,11 @@ export function getFieldsToValidate(
   return mode === 'complete' ? names : names.filter((name) => name === 'title' || isFilled(name));
 }
 
+/** Returns the earliest step that shows one of `fieldNames`. */
+export function findFirstStep(fieldNames: string[]): FormStep {
+  return DETAIL_FIELDS.some((name) => fieldNames.includes(name)) ? 'details' : 'price';
+}
+
 export function areStepFieldsValid(step: FormStep, values: ListingValues): boolean {
   const issues = listingSchema.safeParse(values).error?.issues ?? [];
   const invalidNames = issues.map((issue) => issue.path[0]);

@@ -7,7 +7,11 @@ import { zSaleType, zWorkCreate } from '../../../services/api/generated/zod.gen'
 import { getServerTime } from '../../../services/api/serverClock';
 
 function acceptAsText(schema: z.ZodType<unknown, number | null>): z.ZodType<unknown, string> {
-  return z.string().transform(parseMeasurement).pipe(schema);
+  return z
+    .string()
+    .transform(parseMeasurement)
+    .refine((value) => !Number.isNaN(value), { error: () => t('listings.editor.invalidNumber') })
+    .pipe(schema);
 }
 
 /** The API lets a draft omit the field, but publishing needs it. */
@@ -17,11 +21,19 @@ function requireValue<Value>(
   return field.unwrap().refine((value) => value !== null);
 }
 
+function getCurrentYear(): number {
+  return dayjs(getServerTime()).year();
+}
+
 const { shape } = zWorkCreate;
 const medium = shape.medium.unwrap().unwrap();
 const description = shape.description.unwrap().unwrap();
 const durationDays = shape.durationDays.unwrap().unwrap();
-const pastYear = z.lazy(() => shape.year.unwrap().unwrap().max(dayjs(getServerTime()).year()));
+const pastYear = z
+  .number()
+  .refine((year) => shape.year.safeParse(year).success && year <= getCurrentYear(), {
+    error: () => t('listings.editor.invalidYear', { year: String(getCurrentYear()) }),
+  });
 
 export const fieldLimits = {
   titleLength: shape.title.maxLength,

@@ -5,6 +5,7 @@ import {
   areStepFieldsValid,
   EDITOR_STEPS,
   type EditorStep,
+  findFirstStep,
   getFieldsToValidate,
   type SaveMode,
 } from './editorSteps';
@@ -15,7 +16,9 @@ import { useSaveListing } from './useSaveListing';
 import { type PhotoUploads, usePhotoUploads } from '../../../components/photos/usePhotoUploads';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useUnsavedInputGuard } from '../../../hooks/useUnsavedInputGuard';
+import { getErrorResponse } from '../../../services/api/errors';
 import type { Region, WorkDetail } from '../../../services/api/generated';
+import { applyFieldErrors } from '../../../utils/forms';
 
 const MAXIMUM_PHOTO_COUNT = 10;
 
@@ -48,8 +51,17 @@ export function useListingEditor(
   });
   const [isPhotoRequired, setIsPhotoRequired] = useState(false);
   const allowLeaving = useUnsavedInputGuard(form.formState.isDirty || uploads.isDirty);
-  const save = useSaveListing(work, allowLeaving);
+  const save = useSaveListing(work, { allowLeaving, handleError: showFieldErrors });
   const hasPhoto = uploads.photos.length > 0 || uploads.picker.isPreparing;
+
+  function showFieldErrors(error: unknown): boolean {
+    if (!applyFieldErrors(form, error)) {
+      return false;
+    }
+    const fieldErrors = getErrorResponse(error)?.fields ?? [];
+    steps.setStep(findFirstStep(fieldErrors.map(({ field }) => field)));
+    return true;
+  }
 
   function isStepFilled(step: EditorStep): boolean {
     return step === 'photos' ? hasPhoto : areStepFieldsValid(step, form.getValues());

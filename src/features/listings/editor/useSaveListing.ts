@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { usePushPermission } from '../../../hooks/usePushPermission';
 import {
   createWork,
+  getWork,
   publishWork,
   updateWork,
   type WorkCreate,
@@ -20,10 +21,16 @@ interface SaveRequest {
   mode: SaveMode;
 }
 
+interface SaveOptions {
+  allowLeaving(): void;
+  /** Returns true if it showed the error under a field. */
+  handleError(error: unknown): boolean;
+}
+
 /** Saves the work, publishes it if it is a complete draft, and closes the editor. */
 export function useSaveListing(
   initialWork: WorkDetail | undefined,
-  allowLeaving: () => void,
+  { allowLeaving, handleError }: SaveOptions,
 ): UseMutationResult<WorkDetail, unknown, SaveRequest> {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -31,19 +38,33 @@ export function useSaveListing(
   const { promptForPushOnce } = usePushPermission();
   // Kept across attempts, so that a retry after a failed publish creates no second draft.
   const workId = useRef(initialWork?.id);
+  const hasAttemptedPublish = useRef(false);
 
   async function saveListing({ body, mode }: SaveRequest): Promise<WorkDetail> {
+    if (workId.current && hasAttemptedPublish.current) {
+      // The previous attempt may have lost only its response, and a running auction refuses PATCH.
+      const { data: storedWork } = await getWork({ path: { id: workId.current } });
+      if (storedWork.status === 'active' && !storedWork.allowedActions.includes('edit')) {
+        return storedWork;
+      }
+    }
     const { data: work } = workId.current
       ? await updateWork({ path: { id: workId.current }, body })
       : await createWork({ body });
     workId.current = work.id;
-    const shouldPublish = mode === 'complete' && work.allowedActions.includes('publish');
-    return shouldPublish ? (await publishWork({ path: { id: work.id } })).data : work;
+    if (mode === 'draft' || !work.allowedActions.includes('publish')) {
+      return work;
+    }
+    hasAttemptedPublish.current = true;
+    return (await publishWork({ path: { id: work.id } })).data;
   }
 
-  function showWork({ id }: WorkDetail): void {
+  function closeEditor({ id, status }: WorkDetail): void {
     const { params } = navigation.getState().routes.at(-2) ?? {};
-    if (params && 'workId' in params && params.workId === id) {
+    allowLeaving();
+    if (status === 'draft') {
+      navigation.popTo('MyListings', { tab: 'draft' });
+    } else if (params && 'workId' in params && params.workId === id) {
       navigation.goBack();
     } else {
       navigation.replace('WorkDetail', { workId: id });
@@ -52,17 +73,18 @@ export function useSaveListing(
 
   return useApiMutation({
     mutationFn: saveListing,
+    handleError,
     onSuccess(work) {
-      allowLeaving();
+      // If the user left during the request, these actions would remove another screen.
+      if (navigation.isFocused()) {
+        closeEditor(work);
+      }
       if (work.status === 'draft') {
         showSnackbar(t('listings.editor.draftSaved'));
-        navigation.popTo('MyListings', { tab: 'draft' });
       } else if (initialWork?.status === 'active') {
         showSnackbar(t('listings.editor.changesSaved'));
-        showWork(work);
       } else {
         showSnackbar(t('listings.editor.published'));
-        showWork(work);
         promptForPushOnce();
       }
     },
