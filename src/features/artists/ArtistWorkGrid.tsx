@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 
-import { useSellAction } from './useSellAction';
 import { WorkGrid } from '../../components/works/WorkGrid';
 import { spacing } from '../../constants/theme';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
+import { useSellAction } from '../../hooks/useSellAction';
 import { useSessionState } from '../../hooks/useSession';
 import type { WorkSummary } from '../../services/api/generated';
 

@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 import { ArtistRow } from './ArtistRow';
 import { FollowButton } from './FollowButton';
 import { usePopularArtists } from './useArtistLists';
-import { useSellAction } from './useSellAction';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
 import { RowListSkeleton } from '../../components/states/Skeleton';
 import { spacing } from '../../constants/theme';
+import { useSellAction } from '../../hooks/useSellAction';
 import type { ArtistSummary } from '../../services/api/generated';
 
 const HIGHLIGHTED_RANK_COUNT = 3;

@@ -8,16 +8,14 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useWorkSearch } from '../../components/works/useWorkSearch';
 import { WorkGrid } from '../../components/works/WorkGrid';
 import { spacing } from '../../constants/theme';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useRequireAccount } from '../../hooks/useRequireAccount';
+import { useSellAction } from '../../hooks/useSellAction';
 
 /** The grid of new works. `children` are the sections above it. */
 export function HomeFeed({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const openExplore = useOpenExplore();
-  const requireAccount = useRequireAccount();
+  const sellAction = useSellAction();
   const queryClient = useQueryClient();
   const newWorks = useWorkSearch({ sort: 'newest' });
   const refreshControl = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
@@ -40,11 +38,7 @@ export function HomeFeed({ children }: PropsWithChildren): ReactElement {
         icon: 'images-outline',
         title: t('home.emptyTitle'),
         message: t('home.emptyMessage'),
-        action: {
-          label: t('home.sellWork'),
-          onPress: () =>
-            requireAccount({ action: 'sell' }, () => navigation.navigate('ListingEditor')),
-        },
+        action: sellAction,
       }}
     />
   );

@@ -6,5 +6,4 @@ export const home = {
   newWorks: 'New works',
   emptyTitle: 'No works yet',
   emptyMessage: 'Yours could be the first one on the wall.',
-  sellWork: 'Sell a work',
 };

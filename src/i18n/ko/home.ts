@@ -9,5 +9,4 @@ export const home: Translation<typeof english> = {
   newWorks: '새로 올라온 작품',
   emptyTitle: '아직 작품이 없어요',
   emptyMessage: '첫 번째 작품을 걸어 보세요.',
-  sellWork: '작품 판매하기',
 };

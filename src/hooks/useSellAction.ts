@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import type { StateViewProps } from '../../components/states/StateView';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useRequireAccount } from '../../hooks/useRequireAccount';
+import { useAppNavigation } from './useAppNavigation';
+import { useRequireAccount } from './useRequireAccount';
+import type { StateViewProps } from '../components/states/StateView';
 
 /** The next step of an empty state that publishing a work would fill. */
 export function useSellAction(): StateViewProps['action'] {
