@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { FakeFailure, fakeServer } from '../../dev/testing/fakeServer';
 import { createPage, createWork } from '../../dev/testing/fixtures';
@@ -27,6 +28,7 @@ test('a keystroke does not re-render the grid', async () => {
 
 test.each([
   ['an incomplete last syllable', '달항ㅇ', '달항'],
+  ['an incomplete Cheonjiin vowel', '한강 ㄴ\u318D', '한강'],
   ['pasted NFD text', ' 노을 '.normalize('NFD'), '노을'],
   ['more than 100 characters', '가'.repeat(150), '가'.repeat(100)],
 ])('%s is normalized before the search', async (_description, text, expectedQuery) => {
@@ -35,6 +37,19 @@ test.each([
   await userEvent.paste(screen.getByRole('searchbox'), text);
 
   await expectLastSearch({ query: expectedQuery });
+});
+
+test('the back button closes the search history', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderExplore();
+  fireEvent(screen.getByRole('searchbox'), 'focus');
+  await screen.findByText('What are you looking for?');
+
+  await act(async () =>
+    addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }),
+  );
+
+  expect(await screen.findByRole('button', { name: 'Filters' })).toBeOnTheScreen();
 });
 
 test('choosing a sort searches with it', async () => {

@@ -9,6 +9,7 @@ import { ResultsToolbar } from '../features/explore/ResultsToolbar';
 import { SearchHistory } from '../features/explore/SearchHistory';
 import { SearchResults } from '../features/explore/SearchResults';
 import { useSearchInput } from '../features/explore/useSearchInput';
+import { useBackButton } from '../hooks/useBackButton';
 import type { TabParams, TabScreenProps } from '../navigation/types';
 import { zListWorksQuery } from '../services/api/generated/zod.gen';
 
@@ -24,6 +25,7 @@ function ExploreContent({ params }: { params: TabParams['Explore'] }): ReactElem
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
   const searchInput = useSearchInput(params?.focusSearch === true);
   const { query, isHistoryVisible, submitText } = searchInput;
+  useBackButton(isHistoryVisible, () => submitText(''));
 
   function clearSearch(): void {
     setFilters({});

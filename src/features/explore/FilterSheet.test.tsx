@@ -44,6 +44,24 @@ test('Fit my wall searches with a maximum width and height', async () => {
   await expectLastSearch({ maxWidthCm: '120', maxHeightCm: '80' });
 });
 
+test('a fractional wall width is not rounded', async () => {
+  await pressButton('Fit my wall…');
+  await fillField('Maximum width', '116.5㎝');
+
+  await pressButton('Show works');
+
+  await expectLastSearch({ maxWidthCm: '116.5' });
+});
+
+test('a wall width in meters shows an error', async () => {
+  await pressButton('Fit my wall…');
+  await fillField('Maximum width', '1.2 m');
+
+  await pressButton('Show works');
+
+  expect(await screen.findByText('Enter a length in cm.')).toBeOnTheScreen();
+});
+
 test('a wall width of 0 shows an error', async () => {
   await pressButton('Fit my wall…');
   await fillField('Maximum width', '0');

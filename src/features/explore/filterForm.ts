@@ -4,11 +4,16 @@ import { z } from 'zod';
 
 import type { Filters } from './filters';
 import { zListWorksQuery } from '../../services/api/generated/zod.gen';
-import { parseInteger } from '../../utils/text';
+
+/** Returns NaN for a unit other than centimeters. */
+function parseWallLength(text: string): Filters['maxWidthCm'] {
+  return text === '' ? null : Number(text.normalize('NFKC').replace(/cm$/i, ''));
+}
 
 const wallLengthSchema = z
   .string()
-  .transform((text): Filters['maxWidthCm'] => (text === '' ? null : (parseInteger(text) ?? NaN)))
+  .transform(parseWallLength)
+  .refine((length) => !Number.isNaN(length), { error: () => t('explore.wallLengthError') })
   .pipe(zListWorksQuery.shape.maxWidthCm);
 
 export const filterFormSchema = zListWorksQuery

@@ -10,8 +10,9 @@ import { normalizeText } from '../../utils/text';
 
 const DEBOUNCE_DELAY_MS = 300;
 const MAXIMUM_QUERY_LENGTH = zListWorksQuery.shape.query.unwrap().unwrap().maxLength ?? Infinity;
-// The initial consonant of a Hangul syllable that is still being composed, as in "달항ㅇ".
-const INCOMPLETE_SYLLABLE_PATTERN = /[ㄱ-ㅎ]$/;
+// A Hangul syllable that is still being composed: its initial consonant, as in "달항ㅇ", and the
+// dots from which a Cheonjiin keypad builds a vowel.
+const INCOMPLETE_SYLLABLE_PATTERN = /[ㄱ-ㅎ]?[\u318D\u119E-\u11A2]{0,2}$/;
 
 export interface SearchInput {
   /** A store rather than state, so that a keystroke re-renders only the field that reads it. */

@@ -32,6 +32,7 @@ export const explore = {
   fitMyWall: 'Fit my wall…',
   maxWidth: 'Maximum width',
   maxHeight: 'Maximum height',
+  wallLengthError: 'Enter a length in cm.',
   widthUpTo: 'Up to {{length}} cm wide',
   heightUpTo: 'Up to {{length}} cm high',
   color: 'Colour',

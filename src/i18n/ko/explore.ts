@@ -33,6 +33,7 @@ export const explore: Translation<typeof english> = {
   fitMyWall: '내 벽에 맞추기…',
   maxWidth: '최대 가로',
   maxHeight: '최대 세로',
+  wallLengthError: '길이를 cm 단위로 입력해 주세요.',
   widthUpTo: '가로 {{length}}cm 이하',
   heightUpTo: '세로 {{length}}cm 이하',
   color: '색상',

@@ -1,0 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** While `isEnabled`, Android's back button calls `onPress` instead of leaving the screen. */
+export function useBackButton(isEnabled: boolean, onPress: () => void): void {
+  const isActive = useIsFocused() && isEnabled;
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (!isActive) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isActive]);
+}
