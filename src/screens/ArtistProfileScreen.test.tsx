@@ -5,6 +5,7 @@ import { FakeFailure, fakeServer, NETWORK_FAILURE } from '../../dev/testing/fake
 import { createCurrentUser } from '../../dev/testing/fixtures';
 import { pressButton } from '../../dev/testing/pressButton';
 import { renderApp, setOnline } from '../../dev/testing/renderApp';
+import { tapPushNotification } from '../../dev/testing/tapPushNotification';
 
 const PATH = 'artists/artist-1';
 const FOLLOW_ROUTE = 'PUT /artists/artist-1/follow';
@@ -88,11 +89,30 @@ test('the Reviews tab replaces the works', async () => {
   expect(screen.queryByText('Surf at Hyeopjae')).not.toBeOnTheScreen();
 });
 
-test('a buyer’s profile opens on Reviews and has no Commission button', async () => {
+test('a link to another artist resets the selected tab', async () => {
+  serveArtist({ id: 'artist-2', displayName: 'Icheon Kiln' });
+  const { device } = await renderApp(PATH);
+  await userEvent.press(await screen.findByRole('tab', { name: 'Reviews' }));
+
+  await tapPushNotification(device, 'artists/artist-2');
+
+  await screen.findByRole('heading', { name: 'Icheon Kiln' });
+  expect(screen.getByRole('tab', { name: 'Works' })).toBeSelected();
+});
+
+test('a buyer’s profile opens on Reviews', async () => {
   serveArtist({ isArtist: false, latestWork: null, workCount: 0 });
   await renderApp(PATH);
 
   expect(await screen.findByRole('tab', { name: 'Reviews', selected: true })).toBeOnTheScreen();
+});
+
+test('a buyer’s profile has no Commission button', async () => {
+  serveArtist({ isArtist: false });
+  await renderApp(PATH);
+
+  await screen.findByRole('button', { name: 'Message' });
+
   expect(screen.queryByRole('button', { name: 'Commission' })).not.toBeOnTheScreen();
 });
 

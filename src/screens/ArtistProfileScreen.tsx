@@ -84,9 +84,8 @@ function ToolbarActions({ artist, isOverlay }: ToolbarActionsProps): ReactElemen
   );
 }
 
-export function ArtistProfileScreen({ route }: ScreenProps<'ArtistProfile'>): ReactElement {
+function ProfileContent({ artistId }: { artistId: string }): ReactElement {
   const { t } = useTranslation();
-  const { artistId } = route.params;
   const profileQuery = useScreenQuery(getArtistOptions({ path: { id: artistId } }));
   const worksQuery = useArtistWorks(artistId);
   const refreshControl = usePullToRefresh(() =>
@@ -150,6 +149,12 @@ export function ArtistProfileScreen({ route }: ScreenProps<'ArtistProfile'>): Re
       </View>
     </Screen>
   );
+}
+
+/** A deep link can replace `artistId` in place; the key resets the tab and the scroll state. */
+export function ArtistProfileScreen({ route }: ScreenProps<'ArtistProfile'>): ReactElement {
+  const { artistId } = route.params;
+  return <ProfileContent key={artistId} artistId={artistId} />;
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });
