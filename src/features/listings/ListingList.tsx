@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListingRow } from './ListingRow';
-import { useOpenEditor } from './useOpenEditor';
 import type { IconName } from '../../components/Icon';
 import { PagedList } from '../../components/PagedList';
 import { RowListSkeleton } from '../../components/states/Skeleton';
@@ -10,6 +9,7 @@ import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { spacing } from '../../constants/theme';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useScreenQuery } from '../../hooks/useScreenQuery';
+import { useSellAction } from '../../hooks/useSellAction';
 import { type ListingGroup, listMyListings } from '../../services/api/generated';
 import {
   getListingCountsOptions,
@@ -32,7 +32,7 @@ interface ListingListProps {
 
 export function ListingList({ group, onGroupChange }: ListingListProps): ReactElement {
   const { t } = useTranslation();
-  const openEditor = useOpenEditor();
+  const sellAction = useSellAction();
   const { data: counts } = useScreenQuery(getListingCountsOptions());
   const query = usePagedQuery({
     queryKey: listMyListingsQueryKey({ query: { group } }),
@@ -59,7 +59,7 @@ export function ListingList({ group, onGroupChange }: ListingListProps): ReactEl
           icon: EMPTY_ICON_BY_GROUP[group],
           title: t(`listings.list.empty.${group}.title`),
           message: t(`listings.list.empty.${group}.message`),
-          action: { label: t('listings.sellWork'), onPress: () => openEditor() },
+          action: sellAction,
         }}
       />
     </>

@@ -1,8 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
 
 import { EDITOR_STEPS, type EditorStep } from './editorSteps';
+import { useBackButton } from '../../../hooks/useBackButton';
 
 export interface StepNavigation {
   step: EditorStep;
@@ -17,18 +16,7 @@ export function useEditorStep(): StepNavigation {
   const stepIndex = EDITOR_STEPS.indexOf(step);
   const previousStep: EditorStep | undefined = EDITOR_STEPS[stepIndex - 1];
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!previousStep) {
-        return;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setStep(previousStep);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [previousStep]),
-  );
+  useBackButton(previousStep !== undefined, () => previousStep && setStep(previousStep));
 
   return { step, previousStep, nextStep: EDITOR_STEPS[stepIndex + 1], setStep };
 }
