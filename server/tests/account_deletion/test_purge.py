@@ -62,6 +62,7 @@ async def create_trade_history(
     create_transaction,
     create_seller_image,
     report_target,
+    fetch_rows,
 ):
     image_paths = [await create_seller_image(MediaPurpose.WORK)]
     auction = await create_auction(120_000, buyer, title=MARKER, image_paths=image_paths)
@@ -76,6 +77,8 @@ async def create_trade_history(
     for client in (seller_client, buyer_client):
         body = {"stars": 4, "comment": MARKER}
         (await client.put(f"/transactions/{sale.id}/rating", json=body)).raise_for_status()
+    for rating in await fetch_rows(select(Rating)):
+        await report_target("rating", rating)
 
 
 @pytest.fixture

@@ -44,6 +44,11 @@ async def purge_reports(session: AsyncSession, user_id: UUID) -> None:
     await session.execute(delete(Report).where(Report.target_owner_id == user_id))
     # The user's own reports stay, because Restore needs the report that hid its target.
     await session.execute(update(Report).where(Report.reporter_id == user_id).values(reason=""))
+    # These hold copies of the counterparties' comments that purge_transaction_text() erases.
+    rating_ids = select(Rating.id).where(Rating.transaction_id.in_(select_transaction_ids(user_id)))
+    await session.execute(
+        update(Report).where(Report.target_id.in_(rating_ids)).values(snapshot_text="")
+    )
 
 
 async def purge_works(session: AsyncSession, user_id: UUID) -> None:
