@@ -16,9 +16,9 @@ RECIPIENT = "guardian@example.com"
 
 @pytest.fixture
 def store_email(database):
-    async def store_email(subject="Subject", body="Body"):
+    async def store_email(subject="Subject", body="Body", recipient=RECIPIENT):
         async with database.begin_transaction() as session:
-            queue_email(session, RECIPIENT, subject, body)
+            queue_email(session, recipient, subject, body)
 
     return store_email
 
@@ -42,6 +42,14 @@ async def test_korean_email_arrives_unchanged(store_email, run_job, smtp_handler
     assert (message["From"], message["To"]) == ("걸다 <no-reply@geolda.example>", RECIPIENT)
     assert (message["Subject"], message.get_content_type()) == ("비밀번호 재설정", "text/plain")
     assert message.get_content().splitlines() == ["첫째 줄", ".", "<b>셋째 줄</b>"]
+
+
+async def test_korean_domain_is_sent_as_punycode(store_email, run_job, smtp_handler):
+    await store_email(recipient="guardian@예시.한국")
+
+    await run_job()
+
+    assert smtp_handler.recipients == ["guardian@xn--vv4b11d.xn--3e0b707e"]
 
 
 @pytest.mark.parametrize(

@@ -3,6 +3,7 @@ from email.utils import formatdate, make_msgid
 from typing import Protocol
 
 import aiosmtplib
+from email_validator import validate_email
 
 from geolda.settings import SmtpSettings
 
@@ -18,12 +19,18 @@ class EmailSender(Protocol):
     async def send_email(self, recipient: str, subject: str, body: str) -> None: ...
 
 
+def encode_domain(email: str) -> str:
+    """Convert a domain such as 예시.한국 to Punycode, which needs no SMTPUTF8 support."""
+    return validate_email(email, check_deliverability=False).ascii_email or email
+
+
 class SmtpEmailSender:
     def __init__(self, settings: SmtpSettings) -> None:
         self._settings = settings
 
     async def send_email(self, recipient: str, subject: str, body: str) -> None:
         settings = self._settings
+        recipient = encode_domain(recipient)
         try:
             await aiosmtplib.send(
                 self._build_message(recipient, subject, body),
