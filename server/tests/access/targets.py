@@ -1,10 +1,36 @@
 """Creates what a route acts on, and returns the values of its request's placeholders."""
 
+from types import SimpleNamespace
+
 from geolda.media.schemas import FULL_FILE_NAME
 from geolda.media.storage import write_media_files
 from geolda.models.notification import Notification, NotificationType
 from geolda.models.transaction import TransactionState
 from geolda.models.work import WorkStatus
+
+TARGET_FIXTURE_NAMES = [
+    "create_auction",
+    "create_commission",
+    "create_media",
+    "create_transaction",
+    "create_work",
+    "hide_target",
+    "insert_row",
+    "report_target",
+    "settings",
+    "store_message",
+]
+
+
+def fill_placeholders(body, values):
+    return body and {
+        name: value.format(**values) if isinstance(value, str) else value
+        for name, value in body.items()
+    }
+
+
+def load_target_fixtures(request):
+    return SimpleNamespace(**{name: request.getfixturevalue(name) for name in TARGET_FIXTURE_NAMES})
 
 
 class Targets:

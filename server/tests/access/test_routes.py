@@ -1,5 +1,3 @@
-from types import SimpleNamespace
-
 import pytest
 from fastapi.routing import iter_route_contexts
 
@@ -9,27 +7,7 @@ from geolda.models.user import UserRole, UserStatus
 from geolda.users.password_hashing import hash_password
 from tests.access.policies import ALLOWED, AccessPolicy
 from tests.access.route_table import HTTP_ROUTES, PASSWORD, WEBSOCKET_ROUTE
-from tests.access.targets import Targets
-
-TARGET_FIXTURE_NAMES = [
-    "create_auction",
-    "create_commission",
-    "create_media",
-    "create_transaction",
-    "create_work",
-    "hide_target",
-    "insert_row",
-    "report_target",
-    "settings",
-    "store_message",
-]
-
-
-def fill_placeholders(body, values):
-    return body and {
-        name: value.format(**values) if isinstance(value, str) else value
-        for name, value in body.items()
-    }
+from tests.access.targets import Targets, fill_placeholders, load_target_fixtures
 
 
 def get_outcome(response):
@@ -69,9 +47,7 @@ def prepare_viewer(create_account, update_row):
 
 @pytest.fixture
 def prepare_request(request, create_account, prepare_viewer):
-    fixtures = SimpleNamespace(
-        **{name: request.getfixturevalue(name) for name in TARGET_FIXTURE_NAMES}
-    )
+    fixtures = load_target_fixtures(request)
 
     async def prepare_request(route, viewer_type):
         """Return a viewer of `viewer_type`, and the URL and body for a new target."""
