@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { BottomBar } from '../../components/layout/BottomBar';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { useConfirmation } from '../../context/ConfirmationContext';
 import { useServices } from '../../context/ServicesContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
@@ -31,14 +30,11 @@ export function DeleteAccountBar(): ReactElement {
   }
 
   return (
-    <BottomBar>
-      <Button
-        variant="destructive"
-        label={t('account.deletion.submit')}
-        needsConnection
-        isLoading={deletion.isPending}
-        onPress={confirmDeletion}
-      />
-    </BottomBar>
+    <SubmitBar
+      variant="destructive"
+      label={t('account.deletion.submit')}
+      isLoading={deletion.isPending}
+      onPress={confirmDeletion}
+    />
   );
 }
