@@ -23,35 +23,38 @@ def create_alembic_config(database_url: str) -> Config:
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
-async def execute_on_server(database_url: str, statement: str) -> None:
+async def execute_on_server(database_url: str, statement: str) -> object:
+    """Run a statement in the maintenance database and return its first value."""
     try:
         connection = await asyncpg.connect(database_url, database="postgres")
     except (OSError, asyncpg.PostgresError) as error:
         raise SystemExit(f"PostgreSQL at DATABASE_URL is unreachable: {error}") from error
     try:
-        await connection.execute(statement)
+        return await connection.fetchval(statement)
     finally:
         await connection.close()
 
 
-async def prepare_database(database_url: str) -> None:
+async def prepare_database(database_url: str, template_name: str = "template0") -> None:
     """Create the database if it is missing, then migrate it."""
     name = make_url(database_url).database
     with suppress(asyncpg.DuplicateDatabaseError):
         await execute_on_server(
-            database_url, f"CREATE DATABASE \"{name}\" ENCODING 'UTF8' TEMPLATE template0"
+            database_url, f"CREATE DATABASE \"{name}\" ENCODING 'UTF8' TEMPLATE {template_name}"
         )
     # Alembic's environment starts its own event loop.
     await asyncio.to_thread(command.upgrade, create_alembic_config(database_url), "head")
 
 
 @asynccontextmanager
-async def create_scratch_database(name_prefix: str) -> AsyncIterator[str]:
+async def create_scratch_database(
+    name_prefix: str, template_name: str = "template0"
+) -> AsyncIterator[str]:
     """Yield the URL of a new, migrated database on DATABASE_URL's server, and drop it on exit."""
     name = f"{name_prefix}_{uuid4().hex[:12]}"
     url = make_url(get_dev_database_url()).set(database=name).render_as_string(hide_password=False)
-    await prepare_database(url)
     try:
+        await prepare_database(url, template_name)
         yield url
     finally:
-        await execute_on_server(url, f'DROP DATABASE "{name}" WITH (FORCE)')
+        await execute_on_server(url, f'DROP DATABASE IF EXISTS "{name}" WITH (FORCE)')

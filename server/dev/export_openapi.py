@@ -1,4 +1,4 @@
-"""Writes openapi.json, with the WebSocket frames added to its schemas."""
+"""Writes openapi.json, adding the schemas that no route signature mentions."""
 
 import json
 
@@ -6,16 +6,18 @@ from pydantic.json_schema import models_json_schema
 
 from dev.databases import SERVER_DIRECTORY
 from geolda.app import create_api
+from geolda.query_strings import SCHEMA_REFERENCE_TEMPLATE
 from geolda.websocket.schemas import ClientFrame, ServerEvent
+from geolda.works.schemas import WorkSearch
 
 
 def main() -> None:
     document = create_api().openapi()
-    _, frame_schemas = models_json_schema(
-        [(ClientFrame, "validation"), (ServerEvent, "serialization")],
-        ref_template="#/components/schemas/{model}",
+    _, extra_schemas = models_json_schema(
+        [(ClientFrame, "validation"), (ServerEvent, "serialization"), (WorkSearch, "validation")],
+        ref_template=SCHEMA_REFERENCE_TEMPLATE,
     )
-    schemas = frame_schemas["$defs"] | document["components"]["schemas"]
+    schemas = extra_schemas["$defs"] | document["components"]["schemas"]
     document["components"]["schemas"] = dict(sorted(schemas.items()))
     output_path = SERVER_DIRECTORY / "openapi.json"
     output_path.write_text(json.dumps(document, indent=2, ensure_ascii=False) + "\n")

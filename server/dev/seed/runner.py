@@ -22,9 +22,9 @@ SEED_STEPS = [
     seed_works,
     seed_follows,
     seed_saved_works,
+    seed_commissions,
     seed_transactions,
     seed_offers,
-    seed_commissions,
     seed_conversations,
     seed_reports,
 ]

@@ -1,6 +1,12 @@
 """Trades in every state. Sold works are extra studies, so all catalog works stay for sale."""
 
+from datetime import timedelta
+from uuid import UUID
+
 from dev.seed.context import SeedContext
+from geolda.clock import get_current_time
+from geolda.database import lock_row
+from geolda.models.work import Work
 
 COPIED_FIELDS = [
     "category",
@@ -50,6 +56,10 @@ async def create_promised_trade(
 ) -> str:
     """Return the transaction's API path."""
     await context.call_api(seller_key, f"POST /works/{work_id}/publish")
+    # Backdated, so that a profile starts with the works that are still for sale.
+    async with context.database.begin_transaction() as session:
+        work = await lock_row(session, Work, UUID(work_id))
+        work.published_at = work.created_at = get_current_time() - timedelta(days=30)
     transaction = await context.call_api(buyer_key, "POST /transactions", {"workId": work_id})
     path = f"/transactions/{transaction['id']}"
     await context.call_api(seller_key, f"POST {path}/promise")

@@ -7,16 +7,22 @@ down_revision = None
 
 
 def upgrade() -> None:
-    # Returns the characters and character pairs of a text, which index substring search in any
-    # script. It is not PARALLEL SAFE, because starting workers costs more than a search does.
+    # Returns a text's characters and character pairs, which index substring search in any script,
+    # and its ASCII triples, because a pair of Latin letters occurs in too many texts.
+    # It is not PARALLEL SAFE, because starting workers costs more than a search does.
     op.execute("""
         CREATE FUNCTION get_search_tokens(source text) RETURNS text[]
         LANGUAGE sql IMMUTABLE STRICT
         RETURN (
             SELECT array_remove(letters, ' ') || ARRAY(
-                SELECT letter || next_letter
-                FROM (SELECT unnest(letters) AS letter, unnest(letters[2:]) AS next_letter) AS pairs
-                WHERE letter <> ' ' AND next_letter <> ' '
+                SELECT pair
+                FROM (SELECT unnest(letters) || unnest(letters[2:])) AS pairs (pair)
+                WHERE strpos(pair, ' ') = 0
+            ) || ARRAY(
+                SELECT triple
+                FROM (SELECT unnest(letters) || unnest(letters[2:]) || unnest(letters[3:]))
+                    AS triples (triple)
+                WHERE octet_length(triple) = 3 AND strpos(triple, ' ') = 0
             )
             FROM string_to_array(source, NULL) AS letters
         )

@@ -597,8 +597,11 @@ def upgrade() -> None:
         sa.Column(
             "available_until",
             sa.DateTime(timezone=True),
-            sa.Computed("coalesce(ends_at, '9000-01-01 00:00:00+00')", persisted=True),
-            nullable=False,
+            sa.Computed(
+                "coalesce(ends_at, timezone('UTC', timezone('UTC', published_at) + '1000 years'))",
+                persisted=True,
+            ),
+            nullable=True,
         ),
         sa.Column(
             "longer_side_cm",
@@ -643,6 +646,13 @@ def upgrade() -> None:
         op.f("ix_works_ends_at_id"),
         "works",
         ["ends_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_works_filter",
+        "works",
+        ["category", "region", "published_at", "id", "current_price"],
         unique=False,
         postgresql_where=sa.text("status = 'active'"),
     )

@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -33,7 +34,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         lifespan=lifespan,
         responses=ERROR_RESPONSES,
         generate_unique_id_function=lambda route: to_camel(route.name),
-        docs=None,
+        # The complete description is the committed openapi.json.
+        openapi_url=None,
     )
     api.add_middleware(BodyLimitMiddleware)
     register_error_handlers(api)
@@ -48,6 +50,8 @@ def create_app(settings: Settings, push_sender: PushSender, email_sender: EmailS
 
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        # Excludes the start-up objects from garbage collection passes.
+        gc.freeze()
         scheduler = create_scheduler(database, settings, push_sender, email_sender)
         async with run_listener(settings.database_url, event_hub):
             scheduler.start_jobs()

@@ -2,7 +2,8 @@
 
 import argparse
 import asyncio
-from collections.abc import Sequence
+from collections.abc import AsyncIterator, Sequence
+from contextlib import asynccontextmanager
 
 import uvicorn
 from pydantic import ValidationError
@@ -11,7 +12,9 @@ from sqlalchemy.exc import DBAPIError
 
 from geolda.database import Database
 from geolda.errors import ApiError
+from geolda.listings.color_backfill import recompute_work_colors
 from geolda.log_config import LOG_CONFIG
+from geolda.models import load_metadata
 from geolda.schemas import normalize_line
 from geolda.server_options import UVICORN_OPTIONS
 from geolda.settings import DatabaseSettings, Settings, SmtpSettings
@@ -53,19 +56,32 @@ def run_server(host: str, port: int, worker_count: int) -> None:
     )
 
 
-async def grant_moderator(email: str) -> None:
+@asynccontextmanager
+async def open_database() -> AsyncIterator[Database]:
+    """Exit with a one-line message if the command is refused or the database fails."""
     require_settings(DatabaseSettings)
+    load_metadata()
     database = Database(DatabaseSettings().database_url)
     try:
-        async with database.begin_transaction() as session:
-            await grant_moderator_role(session, normalize_line(email).lower())
+        yield database
     except ApiError as error:
         raise SystemExit(error.body.message) from error
     except (OSError, DBAPIError) as error:
         raise SystemExit(f"the query to PostgreSQL at DATABASE_URL failed: {error}") from error
     finally:
         await database.close_connections()
+
+
+async def grant_moderator(email: str) -> None:
+    async with open_database() as database, database.begin_transaction() as session:
+        await grant_moderator_role(session, normalize_line(email).lower())
     print(f"Granted role=moderator to email={email}")
+
+
+async def recompute_colors() -> None:
+    require_settings(Settings)
+    async with open_database() as database:
+        await recompute_work_colors(database, Settings())
 
 
 def create_parser() -> argparse.ArgumentParser:
@@ -79,6 +95,8 @@ def create_parser() -> argparse.ArgumentParser:
 
     grant_parser = commands.add_parser("grant-moderator", help="give an account the moderator role")
     grant_parser.add_argument("email", metavar="EMAIL", help="the email of an existing account")
+
+    commands.add_parser("recompute-colors", help="recompute every work's colors from its cover")
     return parser
 
 
@@ -87,6 +105,8 @@ def main(command_line: Sequence[str] | None = None) -> None:
     arguments = parser.parse_args(command_line)
     if arguments.command == "grant-moderator":
         asyncio.run(grant_moderator(arguments.email))
+    elif arguments.command == "recompute-colors":
+        asyncio.run(recompute_colors())
     elif arguments.workers < 1:
         parser.error(f"--workers={arguments.workers} must be at least 1")
     elif not 0 <= arguments.port <= 65535:

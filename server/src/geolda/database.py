@@ -33,6 +33,7 @@ def create_engine(database_url: str, isolation_level: str = "READ COMMITTED") ->
         pool_timeout=POOL_TIMEOUT_SECONDS,
         json_deserializer=from_json,
         hide_parameters=True,
+        skip_autocommit_rollback=True,
     )
 
 

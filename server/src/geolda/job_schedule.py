@@ -39,5 +39,5 @@ def create_scheduler(
     scheduler.add_job(purge_deleted_accounts, database, settings, interval_seconds=600)
     scheduler.add_job(delete_expired_counters, database, interval_seconds=600)
     scheduler.add_job(delete_expired_credentials, database, interval_seconds=3600)
-    scheduler.add_job(delete_unreferenced_media, database, settings, interval_seconds=600)
+    scheduler.add_job(delete_unreferenced_media, database, settings, interval_seconds=60)
     return scheduler

@@ -72,12 +72,14 @@ class PagedQuery(Generic[Item]):
     async def fetch_page(
         self, session: AsyncSession, cursor: str | None, **parameters: object
     ) -> Page[Item]:
+        # The rows hold no entities, so the ORM's result processing is skipped.
+        connection = await session.connection()
         if cursor:
-            result = await session.execute(
+            result = await connection.execute(
                 self._later_page, parameters | self._decode_cursor(cursor)
             )
         else:
-            result = await session.execute(self._first_page, parameters)
+            result = await connection.execute(self._first_page, parameters)
         column_names = list(result.keys())
         rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
         items = rows[: self._page_size]

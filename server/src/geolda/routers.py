@@ -21,18 +21,21 @@ from geolda.users.router import router as users_router
 from geolda.websocket.router import router as websocket_router
 from geolda.works.router import router as works_router
 
+# Routers are matched in order, so the busiest come first.
 ROUTERS = [
+    works_router,
+    media_router,
+    auctions_router,
+    transactions_router,
     account_deletion_router,
     activity_router,
     artists_router,
-    auctions_router,
     auth_router,
     blocks_router,
     chat_router,
     commissions_router,
     guardian_consent_router,
     listings_router,
-    media_router,
     moderation_router,
     passwords_router,
     push_router,
@@ -40,8 +43,6 @@ ROUTERS = [
     saved_works_router,
     sharing_router,
     system_router,
-    transactions_router,
     users_router,
     websocket_router,
-    works_router,
 ]

@@ -15,6 +15,8 @@ from geolda.clock import get_current_time
 from geolda.database import Database
 
 logger = logging.getLogger(__name__)
+# APScheduler warns whenever a run outlasts its interval, which is normal for a backlog.
+logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
 
 ItemId = TypeVar("ItemId")
 

@@ -7,6 +7,8 @@ from typing import Annotated
 from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, EmailStr, Field
 from pydantic.alias_generators import to_camel
 
+from geolda.clock import get_korean_date
+
 MINIMUM_PRICE = 1_000
 MAXIMUM_PRICE = 100_000_000
 
@@ -50,6 +52,13 @@ def normalize_text(value: object) -> str:
 
 def normalize_line(value: object) -> str:
     return " ".join(normalize_text(value).split())
+
+
+def reject_future_year(year: int) -> int:
+    current_year = get_korean_date().year
+    if year > current_year:
+        raise ValueError(f"year={year} is after current_year={current_year}")
+    return year
 
 
 # Add lengths with Annotated[SingleLineText, Field(max_length=...)]; they apply after normalization.

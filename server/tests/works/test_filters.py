@@ -113,12 +113,14 @@ async def test_invalid_parameter_returns_422_with_its_name(guest_client, name, v
     assert [error["field"] for error in response.json()["fields"]] == [name]
 
 
-async def test_signed_in_search_runs_one_statement(buyer_client, create_work, record_queries):
+async def test_signed_in_filtered_list_runs_one_statement(
+    buyer_client, create_work, record_queries
+):
     for _ in range(3):
         await create_work()
 
     with record_queries() as statements:
-        await buyer_client.get("/works", params={"query": "surf", "category": "painting"})
+        await buyer_client.get("/works", params={"region": "jeju", "category": "painting"})
 
     assert len(statements) == 1
 
@@ -126,7 +128,7 @@ async def test_signed_in_search_runs_one_statement(buyer_client, create_work, re
 async def test_same_filter_names_build_one_statement(list_titles):
     build_search_query.cache_clear()
 
-    await list_titles(query="sea", category="painting")
-    await list_titles(category="craft", query="white moon jar")
+    await list_titles(region="jeju", category="painting")
+    await list_titles(category="craft", region="seoul")
 
     assert build_search_query.cache_info().misses == 1

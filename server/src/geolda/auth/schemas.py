@@ -2,18 +2,10 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field
 
-from geolda.clock import get_korean_date
 from geolda.models.region import Region
 from geolda.models.user import Language
-from geolda.schemas import ApiModel, Email
+from geolda.schemas import ApiModel, Email, reject_future_year
 from geolda.users.schemas import DisplayName, EnteredPassword, NewPassword
-
-
-def reject_future_year(year: int) -> int:
-    if year > get_korean_date().year:
-        raise ValueError(f"year={year} is in the future")
-    return year
-
 
 BirthYear = Annotated[int, Field(ge=1900), AfterValidator(reject_future_year)]
 

@@ -3,18 +3,10 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field
 
-from geolda.clock import get_korean_date
 from geolda.media.schemas import MediaPath
 from geolda.models.region import Region
 from geolda.models.work import Category, SaleType
-from geolda.schemas import ApiModel, MultilineText, Price, SingleLineText
-
-
-def reject_future_year(year: int) -> int:
-    current_year = get_korean_date().year
-    if year > current_year:
-        raise ValueError(f"year={year} is after current_year={current_year}")
-    return year
+from geolda.schemas import ApiModel, MultilineText, Price, SingleLineText, reject_future_year
 
 
 def reject_duplicate_paths(paths: list[str]) -> list[str]:

@@ -5,7 +5,7 @@
   --surface-variant: #f0f0f4;
   --outline: #e8e8ec;
   --text: #1a1a2e;
-  --secondary-text: #6c6c80;
+  --secondary-text: #6a6a7e;
   --primary: #1565c0;
   --primary-tint: #e6f1fc;
   --on-primary: #ffffff;

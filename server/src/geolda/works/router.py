@@ -1,10 +1,10 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Request
 
 from geolda.dependencies import RequestSession
 from geolda.pagination import Cursor, Page
+from geolda.query_strings import describe_query_string, parse_query_string
 from geolda.users.authentication import OptionalViewer
 from geolda.works.artist_works import ARTIST_WORKS
 from geolda.works.detail import get_work_detail
@@ -15,11 +15,9 @@ from geolda.works.search import search_works
 router = APIRouter(tags=["works"])
 
 
-@router.get("/works")
-async def list_works(
-    session: RequestSession, search: Annotated[WorkSearch, Query()]
-) -> Page[WorkSummary]:
-    return await search_works(session, search)
+@router.get("/works", openapi_extra=describe_query_string(WorkSearch))
+async def list_works(session: RequestSession, request: Request) -> Page[WorkSummary]:
+    return await search_works(session, parse_query_string(request, WorkSearch))
 
 
 @router.get("/works/{id}")

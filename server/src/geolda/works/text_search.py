@@ -8,8 +8,8 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, Text, all_, bindparam
 from sqlalchemy.dialects.postgresql import ARRAY
 
 LIKE_METACHARACTER_PATTERN = re.compile(r"[\\%_]")
-# The planner multiplies the tokens' frequencies, so overlapping ones make a common word look rare.
-TOKEN_PATTERN = re.compile(r"\S{1,2}")
+# At each position, the longest token that get_search_tokens indexes.
+TOKEN_PATTERN = re.compile(r"(?=([!-~]{3}|\S{2}|(?<!\S)\S))")
 
 
 def bind_lowercase_words(parameter_name: str) -> ColumnElement[Sequence[str]]:
