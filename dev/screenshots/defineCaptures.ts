@@ -60,6 +60,7 @@ async function waitUntilLoaded(page: Page): Promise<void> {
       (image) =>
         image.complete ||
         image.getBoundingClientRect().top > innerHeight ||
+        image.getBoundingClientRect().left >= innerWidth ||
         !image.checkVisibility(),
     ),
   );

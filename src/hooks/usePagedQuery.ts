@@ -26,12 +26,14 @@ export function getPagedQueryKey(queryKey: QueryKey): QueryKey {
   return [...queryKey, 'pages'];
 }
 
-function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
-  return data.pages.flatMap((page) => page.items);
+/** An item whose sort key changed between two requests can be in both pages. */
+function flattenPages<Item extends { id: string }>(data: InfiniteData<Page<Item>>): Item[] {
+  const items = data.pages.flatMap((page) => page.items);
+  return [...new Map(items.map((item) => [item.id, item])).values()];
 }
 
 /** Loads a keyset-paged list while its screen is focused. */
-export function usePagedQuery<Item>({
+export function usePagedQuery<Item extends { id: string }>({
   queryKey,
   fetchPage,
   ...options

@@ -10,7 +10,7 @@ export function useSellAction(): StateViewProps['action'] {
   const navigation = useAppNavigation();
   const requireAccount = useRequireAccount();
   return {
-    label: t('artists.sellWork'),
+    label: t('listings.sellWork'),
     onPress: () => requireAccount({ action: 'sell' }, () => navigation.navigate('ListingEditor')),
   };
 }

@@ -52,18 +52,34 @@ export function RootStack(): ReactElement {
       }}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="WorkDetail" component={WorkDetailScreen} />
+      <Stack.Screen
+        name="WorkDetail"
+        component={WorkDetailScreen}
+        getId={({ params }) => params.workId}
+      />
       <Stack.Screen name="OfferHistory" component={OfferHistoryScreen} />
       <Stack.Screen name="MyOffers" component={MyOffersScreen} />
       <Stack.Screen name="SavedWorks" component={SavedWorksScreen} />
       <Stack.Screen name="MyListings" component={MyListingsScreen} />
-      <Stack.Screen name="ArtistProfile" component={ArtistProfileScreen} />
+      <Stack.Screen
+        name="ArtistProfile"
+        component={ArtistProfileScreen}
+        getId={({ params }) => params.artistId}
+      />
       <Stack.Screen name="PopularArtists" component={PopularArtistsScreen} />
       <Stack.Screen name="Following" component={FollowingScreen} />
       <Stack.Screen name="Transactions" component={TransactionsScreen} />
-      <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
-      <Stack.Screen name="CommissionDetail" component={CommissionDetailScreen} />
-      <Stack.Screen name="Chat" component={ChatScreen} />
+      <Stack.Screen
+        name="TransactionDetail"
+        component={TransactionDetailScreen}
+        getId={({ params }) => params.transactionId}
+      />
+      <Stack.Screen
+        name="CommissionDetail"
+        component={CommissionDetailScreen}
+        getId={({ params }) => params.commissionId}
+      />
+      <Stack.Screen name="Chat" component={ChatScreen} getId={({ params }) => params.userId} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

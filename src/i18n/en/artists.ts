@@ -27,7 +27,6 @@ export const artists = {
     emptyMessage: 'Follow artists you like to see their latest work here.',
   },
   matchingTitle: 'Artists',
-  sellWork: 'Sell a work',
   noWorks: 'No works yet',
   profile: {
     worksTab: 'Works',

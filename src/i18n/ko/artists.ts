@@ -30,7 +30,6 @@ export const artists: Translation<typeof english> = {
     emptyMessage: '마음에 드는 작가를 팔로우하면 최근 작품을 여기에 모아 드려요.',
   },
   matchingTitle: '작가',
-  sellWork: '작품 판매하기',
   noWorks: '아직 작품이 없어요',
   profile: {
     worksTab: '작품',

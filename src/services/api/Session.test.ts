@@ -96,6 +96,15 @@ test('signing in over another account deletes its data', async () => {
   expect(deleteAccountData).toHaveBeenCalled();
 });
 
+test('signing in again as the same user keeps the data', async () => {
+  const { session, deleteAccountData } = createSession();
+  await session.signIn(createAuthResult());
+
+  await session.signIn(createAuthResult());
+
+  expect(deleteAccountData).not.toHaveBeenCalled();
+});
+
 test('an account switch leaves nothing of the first user in memory or storage', async () => {
   const { queryClient } = await switchAccountsWithPendingWork();
 

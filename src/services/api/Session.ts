@@ -48,12 +48,13 @@ export class Session {
 
   async signIn({ accessToken, refreshToken, user }: AuthResult): Promise<void> {
     // A deep link can open Sign in while another account's data is on the device.
-    if (this.credentials) {
+    if (this.credentials && this.credentials.userId !== user.id) {
       await this.signOut();
     }
     const credentials = { userId: user.id, refreshToken };
     await this.tokenStore.writeCredentials(credentials);
     this.credentials = credentials;
+    this.pendingRefresh = null;
     this.accessToken = parseAccessToken(accessToken);
     this.state.setValue({ status: 'signedIn', userId: user.id });
   }
