@@ -4,7 +4,8 @@ import httpx
 import pytest
 
 from geolda.clock import get_korean_date
-from geolda.media.signing import is_signature_valid
+from geolda.media.schemas import UrlSignature
+from geolda.media.signing import Audience, verify_signature
 from geolda.models.commission import CommissionState
 from geolda.models.media import MediaPurpose
 from geolda.models.user import UserStatus
@@ -26,9 +27,8 @@ async def test_list_and_detail_sign_reference_image(seller_client, commission_wi
     detail = (await seller_client.get(f"/commissions/{commission_with_image.id}")).json()
 
     for image in (item["cover"], detail["refImages"][0]):
-        query = httpx.URL(image["url"]).params
-        expires = int(query["expires"])
-        assert is_signature_valid(settings, image["path"], expires, query["signature"])
+        query = UrlSignature(**httpx.URL(image["url"]).params)
+        assert verify_signature(settings, image["path"], query) is Audience.MEMBER
 
 
 async def test_detail_for_unrelated_user_returns_404(unrelated_client, commission_with_image):

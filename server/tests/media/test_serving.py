@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from geolda.clock import get_current_time
 from geolda.media.schemas import StoredImage
-from geolda.media.signing import sign_image
+from geolda.media.signing import Audience, sign_image
 from geolda.media.storage import delete_media_files
 from geolda.models.media import Media
 from geolda.models.user import UserStatus
@@ -59,8 +59,14 @@ async def test_image_of_inactive_owner_returns_404(
     assert (await guest_client.get(image.url)).status_code == 404
 
 
-async def test_signed_url_serves_hidden_image(guest_client, store_image, settings):
-    image = sign_image(settings, await store_image(is_hidden=True))
+async def test_member_url_of_hidden_image_returns_404(guest_client, store_image, settings):
+    image = sign_image(settings, await store_image("chat", is_hidden=True))
+
+    assert (await guest_client.get(image.url)).status_code == 404
+
+
+async def test_moderator_url_serves_hidden_image(guest_client, store_image, settings):
+    image = sign_image(settings, await store_image(is_hidden=True), Audience.MODERATOR)
 
     assert (await guest_client.get(image.url)).status_code == 200
 

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from geolda.errors import NotFoundError
 from geolda.media.schemas import FULL_FILE_NAME, UrlSignature
-from geolda.media.signing import is_signature_valid
+from geolda.media.signing import Audience, verify_signature
 from geolda.media.storage import read_media_file
 from geolda.models.media import PUBLIC_PURPOSES, Media
 from geolda.models.user import User, UserStatus
@@ -14,26 +14,28 @@ from geolda.settings import Settings
 
 CACHE_SECONDS = 3600
 
-SELECT_IS_PUBLIC = select(
-    exists().where(
-        Media.path == bindparam("path"),
-        Media.purpose.in_(PUBLIC_PURPOSES),
-        ~Media.is_hidden,
-        User.id == Media.owner_id,
-        User.status == UserStatus.ACTIVE,
-    )
+IS_VISIBLE = exists().where(
+    Media.path == bindparam("path"),
+    ~Media.is_hidden,
+    User.id == Media.owner_id,
+    User.status == UserStatus.ACTIVE,
 )
+SELECT_CAN_FETCH_BY_AUDIENCE = {
+    None: select(IS_VISIBLE.where(Media.purpose.in_(PUBLIC_PURPOSES))),
+    Audience.MEMBER: select(IS_VISIBLE),
+    Audience.MODERATOR: select(exists().where(Media.path == bindparam("path"))),
+}
 
 
 async def serve_media_file(
     session: AsyncSession, settings: Settings, path: str, file_name: str, query: UrlSignature
 ) -> Response:
-    is_signed = is_signature_valid(settings, path, query.expires, query.signature)
-    if not is_signed and not await session.scalar(SELECT_IS_PUBLIC, {"path": path}):
+    audience = verify_signature(settings, path, query)
+    if not await session.scalar(SELECT_CAN_FETCH_BY_AUDIENCE[audience], {"path": path}):
         raise NotFoundError("Media", path)
     # Release the connection, so that a slow disk cannot exhaust the pool.
     await session.close()
-    cache_scope = "private" if is_signed else "public"
+    cache_scope = "private" if audience else "public"
     return Response(
         await read_media_file(settings, path, file_name),
         media_type="image/jpeg" if file_name == FULL_FILE_NAME else "image/webp",

@@ -1,30 +1,42 @@
 """Expiring signed URLs, the only way to fetch a private or hidden image."""
 
 import hmac
+from enum import StrEnum
 
 from geolda.clock import get_current_time
-from geolda.media.schemas import StoredImage
+from geolda.media.schemas import StoredImage, UrlSignature
 from geolda.settings import Settings
 
 EXPIRY_STEP_SECONDS = 3600
 
 
-def compute_signature(settings: Settings, path: str, expires: int) -> str:
+class Audience(StrEnum):
+    MEMBER = "member"
+    # Also valid while the image or its owner is hidden.
+    MODERATOR = "moderator"
+
+
+def compute_signature(settings: Settings, path: str, expires: int, audience: Audience) -> str:
     key = settings.jwt_secret.get_secret_value().encode()
-    return hmac.digest(key, f"media:{path}:{expires}".encode(), "sha256").hex()
+    return hmac.digest(key, f"media:{audience}:{path}:{expires}".encode(), "sha256").hex()
 
 
-def sign_image(settings: Settings, image: StoredImage) -> StoredImage:
+def sign_image(
+    settings: Settings, image: StoredImage, audience: Audience = Audience.MEMBER
+) -> StoredImage:
     """Return `image` with URLs that last one to two hours and stay identical within an hour."""
     current_step = int(get_current_time().timestamp()) // EXPIRY_STEP_SECONDS
     expires = (current_step + 2) * EXPIRY_STEP_SECONDS
-    signature = compute_signature(settings, image.path, expires)
+    signature = compute_signature(settings, image.path, expires, audience)
     return image.model_copy(update={"query_string": f"?expires={expires}&signature={signature}"})
 
 
-def is_signature_valid(settings: Settings, path: str, expires: int, signature: str) -> bool:
-    expected_signature = compute_signature(settings, path, expires)
-    return (
-        hmac.compare_digest(signature.encode(), expected_signature.encode())
-        and expires > get_current_time().timestamp()
-    )
+def verify_signature(settings: Settings, path: str, query: UrlSignature) -> Audience | None:
+    """Return the URL's audience, or None if its signature is missing, wrong or expired."""
+    if query.expires <= get_current_time().timestamp():
+        return None
+    for audience in Audience:
+        expected_signature = compute_signature(settings, path, query.expires, audience)
+        if hmac.compare_digest(query.signature.encode(), expected_signature.encode()):
+            return audience
+    return None

@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from geolda.json_columns import build_json_object
-from geolda.media.signing import sign_image
+from geolda.media.signing import Audience, sign_image
 from geolda.models.media import Media
 from geolda.models.report import Report, ReportState
 from geolda.models.user import User, UserStatus
@@ -72,5 +72,7 @@ async def list_reports(
 ) -> Page[ReportItem]:
     page = await QUERY_BY_LIST_TYPE[list_type].fetch_page(session, cursor)
     for report in page.items:
-        report.snapshot.images = [sign_image(settings, image) for image in report.snapshot.images]
+        report.snapshot.images = [
+            sign_image(settings, image, Audience.MODERATOR) for image in report.snapshot.images
+        ]
     return page
