@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fakeServer } from '../../dev/testing/fakeServer';
 import { createPage, createWork } from '../../dev/testing/fixtures';
@@ -9,8 +9,9 @@ test('an item that is in two pages is listed once', async () => {
   fakeServer.setRoute('GET /me/saved-works', ({ query }) =>
     query.cursor ? secondPage : createPage([createWork()], 'page-2'),
   );
-
   await renderApp('saved');
+
+  fireEvent(await screen.findByText('Surf at Hyeopjae'), 'endReached');
 
   await screen.findByText('Moon Jar');
   expect(screen.getAllByText('Surf at Hyeopjae')).toHaveLength(1);

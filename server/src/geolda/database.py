@@ -1,8 +1,10 @@
 from contextlib import AbstractAsyncContextManager
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic_core import from_json
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -60,13 +62,23 @@ class Database:
         await self.autocommit_engine.dispose()
 
 
+@cache
+def build_lock_statement(model: type[Base], skip_locked: bool) -> Select[Any]:
+    return (
+        select(model)
+        .filter_by(id=bindparam("row_id"))
+        .with_for_update(key_share=True, skip_locked=skip_locked)
+        .execution_options(populate_existing=True)
+    )
+
+
 async def lock_row(session: AsyncSession, model: type[Entity], row_id: UUID) -> Entity:
     """Re-read a row under FOR NO KEY UPDATE.
 
     Lock order: reports, works, commissions, transactions, conversations, users; each by ID.
     """
-    entity = await session.get(
-        model, row_id, with_for_update={"key_share": True}, populate_existing=True
+    entity: Entity | None = await session.scalar(
+        build_lock_statement(model, skip_locked=False), {"row_id": row_id}
     )
     if entity is None:
         raise NotFoundError(model.__name__, row_id)
@@ -75,9 +87,7 @@ async def lock_row(session: AsyncSession, model: type[Entity], row_id: UUID) -> 
 
 async def claim_row(session: AsyncSession, model: type[Entity], row_id: UUID) -> Entity | None:
     """Lock a row for a job. Return None if it is missing or another transaction holds it."""
-    return await session.get(
-        model,
-        row_id,
-        with_for_update={"key_share": True, "skip_locked": True},
-        populate_existing=True,
+    entity: Entity | None = await session.scalar(
+        build_lock_statement(model, skip_locked=True), {"row_id": row_id}
     )
+    return entity

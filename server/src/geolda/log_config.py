@@ -6,8 +6,10 @@ import re
 import traceback
 from typing import Any
 
-# Any word with an @, any JWT, and any URL's query string.
-PRIVATE_TEXT_PATTERN = re.compile(r"(?<!\S)[^\s@]+@\S+|eyJ[\w.-]+|(?<=\?)[^\s\"]+")
+# Any word with an @, any JWT, any URL's query string, and the exception in an asyncio task's repr.
+PRIVATE_TEXT_PATTERN = re.compile(
+    r"(?<!\S)[^\s@]+@\S+|eyJ[\w.-]+|(?<=\?)[^\s\"]+|(?<=exception=).+"
+)
 # PostgreSQL's, the operating system's and SMTP's codes.
 ERROR_CODE_ATTRIBUTES = ("sqlstate", "constraint_name", "errno", "code")
 

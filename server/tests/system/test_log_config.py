@@ -60,3 +60,9 @@ def test_query_string_is_redacted():
     output = format_record('"WebSocket %s" 403', "/ws?token=secret")
 
     assert output.endswith('"WebSocket /ws?[redacted]" 403')
+
+
+def test_exception_in_task_representation_is_redacted():
+    output = format_record("future: <Task finished exception=ValueError('message text')>")
+
+    assert output.endswith("exception=[redacted]")
