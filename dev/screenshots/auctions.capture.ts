@@ -36,7 +36,7 @@ const sunsetPath = findWorkPath('West Sea Sunset');
 const orbitPath = findWorkPath('Orbit');
 
 defineCaptures([
-  { name: 'auction-outbid', login: 'buyer', path: sunsetPath },
+  { name: 'auction-outbid', login: 'buyer', path: sunsetPath, endpoint: /^\/works\/[^/]+$/ },
   { name: 'auction-leading', login: 'collector', path: orbitPath },
   { name: 'auction-no-offers', path: findWorkPath('Around the Pole Star') },
   { name: 'auction-won', login: 'collector', path: findClosedAuctionPath('won') },
@@ -83,5 +83,12 @@ defineCaptures([
   { name: 'offer-history-not-found', path: 'works/00000000-0000-4000-8000-000000000000/offers' },
   { name: 'my-offers', login: 'collector', path: 'my-offers', endpoint: /^\/me\/offers/ },
   { name: 'my-offers-empty', login: 'newUser', path: 'my-offers' },
+  {
+    name: 'my-offers-no-matches',
+    login: 'newUser',
+    path: 'my-offers',
+    interact: (page, text) =>
+      page.getByRole('radio', { name: text.auctions.myOffers.filters.outbid }).click(),
+  },
   { name: 'my-offers-guest', path: 'my-offers' },
 ]);

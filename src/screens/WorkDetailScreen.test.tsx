@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { createAuction } from '../../dev/testing/auctionFixtures';
 import { FakeFailure, fakeServer } from '../../dev/testing/fakeServer';
 import { FakeWebSocket } from '../../dev/testing/FakeWebSocket';
 import { createImage, createPage, createWork } from '../../dev/testing/fixtures';
@@ -18,6 +19,12 @@ test('shows the category, year, medium, size and region', async () => {
   for (const text of ['Painting · 2026', 'Oil on canvas', '80 × 60 cm', 'Busan']) {
     expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
   }
+});
+
+test('an auction shows its medium and size in the subtitle', async () => {
+  await renderWork(createAuction());
+
+  expect(screen.getByText('Painting · Oil on canvas · 80 × 60 cm · 2026')).toBeOnTheScreen();
 });
 
 test('swiping the carousel updates the counter', async () => {

@@ -30,6 +30,14 @@ test('more than a day remaining shows days instead of seconds', async () => {
   await waitFor(() => expect(screen.getByRole('timer')).toHaveTextContent('02days06hr00min'));
 });
 
+test('a running auction shows its end time', async () => {
+  const nextYear = new Date().getFullYear() + 1;
+
+  await renderAuction({ endsAt: new Date(nextYear, 0, 17, 21, 30).toISOString() });
+
+  expect(screen.getByText('Ends 17 Jan, 9:30 pm')).toBeOnTheScreen();
+});
+
 test('a countdown tick announces nothing', async () => {
   await renderAuction();
 

@@ -198,7 +198,7 @@ describe('the maximum', () => {
     const route = 'PUT /works/work-1/offers/maximum';
     fakeServer.setRoute(route, () => null);
     await renderAuction(LEADING_VIEWER);
-    await pressButton('Set a limit');
+    await pressButton('Offer automatically');
     fireEvent.changeText(await screen.findByLabelText('Your limit'), '200000');
     await emitServerEvent(createOfferEvent({ isHighestBidder: true }));
 

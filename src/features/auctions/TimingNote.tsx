@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsExtended } from './useAuctionFeedback';
 import { AppText } from '../../components/AppText';
+import { spacing } from '../../constants/theme';
 import { useCountdown } from '../../hooks/useCountdown';
 import { formatDate } from '../../utils/formatTime';
 
@@ -11,7 +13,7 @@ interface TimingNoteProps {
   isActive: boolean;
 }
 
-/** The anti-sniping rule or the latest extension while time remains, and then the end time. */
+/** The end time and, while time remains, the anti-sniping rule or the latest extension. */
 export function TimingNote({ endsAt, isActive }: TimingNoteProps): ReactElement | null {
   const { t } = useTranslation();
   const isExtended = useIsExtended(endsAt);
@@ -20,18 +22,23 @@ export function TimingNote({ endsAt, isActive }: TimingNoteProps): ReactElement 
   if (!isActive && !isExpired) {
     return null;
   }
-  if (isExtended && !isExpired) {
-    return (
-      <AppText variant="secondary" weight="semiBold" color="price">
-        {t('auctions.extended')}
-      </AppText>
-    );
-  }
+  const time = formatDate(endsAt, 'dateTime');
   return (
-    <AppText variant="secondary" color="onSurfaceVariant">
-      {isExpired
-        ? t('auctions.endedAt', { time: formatDate(endsAt, 'dateTime') })
-        : t('auctions.extensionRule')}
-    </AppText>
+    <View style={styles.note}>
+      <AppText variant="secondary" color="onSurfaceVariant">
+        {t(isExpired ? 'auctions.endedAt' : 'auctions.endsAt', { time })}
+      </AppText>
+      {!isExpired && (
+        <AppText
+          variant="secondary"
+          weight={isExtended ? 'semiBold' : 'regular'}
+          color={isExtended ? 'price' : 'onSurfaceVariant'}
+        >
+          {t(isExtended ? 'auctions.extended' : 'auctions.extensionRule')}
+        </AppText>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ note: { gap: spacing.xs } });

@@ -6,11 +6,16 @@ import { AppText } from '../../components/AppText';
 import { WorkStatusPill } from '../../components/works/WorkStatusPill';
 import { spacing } from '../../constants/theme';
 import type { WorkDetail } from '../../services/api/generated';
-import { formatPrice, joinDetails } from '../../utils/format';
+import { formatDimensions, formatPrice, joinDetails } from '../../utils/format';
 
 export function WorkHeading({ work }: { work: WorkDetail }): ReactElement {
   const { t } = useTranslation();
-  const subtitle = joinDetails(work.category && t(`categories.${work.category}`), work.year);
+  const subtitle = joinDetails(
+    work.category && t(`categories.${work.category}`),
+    // AuctionPanel moves WorkFacts out of the initial viewport.
+    work.saleType === 'auction' && joinDetails(work.medium, formatDimensions(work)),
+    work.year,
+  );
   // Other viewers see the price beside the purchase button.
   const price = work.isOwnWork && work.saleType === 'fixed' ? work.price : null;
   return (

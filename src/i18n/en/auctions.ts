@@ -5,7 +5,7 @@ export const auctions = {
   winningOffer: 'Winning offer',
   startingPrice: 'Starting price',
   startingPriceValue: 'Starting price {{price}}',
-  increment: 'Offers rise by {{price}}',
+  increment: 'Offers rise by {{price}} or more',
   priceNotSet: 'Not set',
   extensionRule: 'An offer in the last 5 minutes adds 5 minutes.',
   extended: 'Extended: a late offer added 5 minutes.',
@@ -40,10 +40,10 @@ export const auctions = {
   maximum: {
     title: 'Keep offering for me',
     explanation:
-      'We raise by a full {{increment}} while that fits your limit. Only you can see the limit.',
+      'If you’re outbid, we offer a full {{increment}} more while that fits your limit. Only you see the limit.',
     label: 'Your limit',
     prefix: 'Up to ₩',
-    set: 'Set a limit',
+    set: 'Offer automatically',
     value: 'Your limit {{price}}',
     change: 'Change your limit of {{price}}',
     save: 'Save limit',
