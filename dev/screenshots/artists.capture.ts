@@ -55,6 +55,13 @@ defineCaptures([
   { name: 'artist-profile-own', login: 'artist', path: getOwnProfilePath },
   { name: 'artist-profile-new-user', login: 'newUser', path: getOwnProfilePath },
   {
+    name: 'artist-profile-no-works',
+    login: 'newUser',
+    path: getOwnProfilePath,
+    interact: (page, text) =>
+      page.getByRole('tab', { name: text.artists.profile.worksTab, exact: true }).click(),
+  },
+  {
     name: 'artist-profile-extreme',
     path: getProfilePath,
     preparePage: overrideResponse(/\/artists\/[^/]{36}$/, {
@@ -71,6 +78,11 @@ defineCaptures([
     login: 'buyer',
     path: 'popular-artists',
     endpoint: /^\/artists\/popular/,
+  },
+  {
+    name: 'popular-artists-empty',
+    path: 'popular-artists',
+    preparePage: overrideResponse(/\/artists\/popular/, { items: [], nextCursor: null }),
   },
   { name: 'following', login: 'buyer', path: 'following', endpoint: /^\/me\/following/ },
   { name: 'following-empty', login: 'newUser', path: 'following' },

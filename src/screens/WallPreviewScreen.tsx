@@ -28,7 +28,12 @@ export function WallPreviewScreen({ route, navigation }: ScreenProps<'WallPrevie
   );
   return (
     <Screen header={<ScreenHeader variant="modal" title={t('wallPreview.title')} />}>
-      <QueryView query={workQuery} skeleton={<WallPreviewSkeleton />}>
+      <QueryView
+        query={workQuery}
+        skeleton={<WallPreviewSkeleton />}
+        errorTitle={t('workDetail.errorTitle')}
+        notFoundTitle={t('workDetail.notFoundTitle')}
+      >
         {(work) => (canPreviewOnWall(work) ? <WallPreview work={work} /> : unavailableState)}
       </QueryView>
     </Screen>

@@ -50,7 +50,7 @@ export const WorkCard = memo(function WorkCard({
   const details =
     subtitle === 'artist'
       ? joinDetails(work.sellerName, offerCount || (work.region && t(`regions.${work.region}`)))
-      : joinDetails(work.medium, formatDimensions(work));
+      : joinDetails(formatDimensions(work), work.medium);
   const status = work.status !== 'active' && t(`workStatuses.${work.status}`);
 
   return (

@@ -9,6 +9,7 @@ import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { RemoteImage } from '../../components/RemoteImage';
 import { SkeletonBlock, SkeletonGroup, SkeletonLines } from '../../components/states/Skeleton';
+import { WorkCardSkeleton } from '../../components/works/WorkGrid';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { ArtistProfile } from '../../services/api/generated';
@@ -17,6 +18,7 @@ import { formatDate } from '../../utils/formatTime';
 
 export const COVER_HEIGHT = 150;
 const AVATAR_SIZE = 84;
+const SKELETON_IMAGE_HEIGHTS = [220, 140];
 
 export function ProfileHeader({ artist }: { artist: ArtistProfile }): ReactElement {
   const { t } = useTranslation();
@@ -76,6 +78,13 @@ export function ProfileHeaderSkeleton(): ReactElement {
         </View>
         <SkeletonBlock height={TOUCH_TARGET_SIZE} radius={radii.card} />
       </View>
+      <View style={styles.skeletonGrid}>
+        {SKELETON_IMAGE_HEIGHTS.map((imageHeight) => (
+          <View key={imageHeight} style={styles.skeletonColumn}>
+            <WorkCardSkeleton imageHeight={imageHeight} />
+          </View>
+        ))}
+      </View>
     </SkeletonGroup>
   );
 }
@@ -100,4 +109,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   text: { gap: spacing.xs, marginBottom: spacing.xs },
   location: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   locationText: { flexShrink: 1 },
+  skeletonGrid: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
+  skeletonColumn: { flex: 1 },
 }));

@@ -3,11 +3,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { FilterFieldProps } from './filterForm';
+import type { FilterFieldPairProps, FilterFieldProps } from './filterForm';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Field } from '../../components/forms/Field';
+import { focusOnSubmit } from '../../components/forms/focusOnSubmit';
 import { FormMoneyField, FormTextField } from '../../components/forms/FormFields';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { ColorSwatch } from '../../components/works/ColorSwatch';
@@ -33,7 +34,7 @@ export function SaleTypeField({ control }: FilterFieldProps): ReactElement {
   );
 }
 
-export function PriceRangeField({ control }: FilterFieldProps): ReactElement {
+export function PriceRangeField({ control, setFocus }: FilterFieldPairProps): ReactElement {
   const { t } = useTranslation();
   const renderBound = (bound: 'min' | 'max'): ReactElement => (
     <FormMoneyField
@@ -44,6 +45,7 @@ export function PriceRangeField({ control }: FilterFieldProps): ReactElement {
       isLabelHidden
       isEmphasized={false}
       returnKeyType="done"
+      {...(bound === 'min' && focusOnSubmit({ setFocus }, 'maxPrice'))}
       style={styles.column}
     />
   );
@@ -62,8 +64,9 @@ export function PriceRangeField({ control }: FilterFieldProps): ReactElement {
 
 export function SizeField({
   control,
+  setFocus,
   hasWallFilter,
-}: FilterFieldProps & { hasWallFilter: boolean }): ReactElement {
+}: FilterFieldPairProps & { hasWallFilter: boolean }): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'size' });
   const [areWallFieldsVisible, setAreWallFieldsVisible] = useState(hasWallFilter);
@@ -88,8 +91,9 @@ export function SizeField({
               name={`${limit}Cm`}
               label={t(`explore.${limit}`)}
               suffix="cm"
-              inputMode="numeric"
+              inputMode="decimal"
               returnKeyType="done"
+              {...(limit === 'maxWidth' && focusOnSubmit({ setFocus }, 'maxHeightCm'))}
               style={styles.column}
             />
           ))}

@@ -26,7 +26,7 @@ export function FilterSheet({
   onClose,
 }: FilterSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, reset } = useForm({
+  const { control, handleSubmit, reset, setFocus } = useForm({
     resolver: createFormResolver(filterFormSchema),
     defaultValues: convertToFormValues(filters),
   });
@@ -63,7 +63,7 @@ export function FilterSheet({
       }
     >
       <SaleTypeField control={control} />
-      <PriceRangeField control={control} />
+      <PriceRangeField control={control} setFocus={setFocus} />
       <FormSelectField
         control={control}
         name="region"
@@ -73,6 +73,7 @@ export function FilterSheet({
       />
       <SizeField
         control={control}
+        setFocus={setFocus}
         hasWallFilter={Boolean(filters.maxWidthCm ?? filters.maxHeightCm)}
       />
       <ColorField control={control} />

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import type { Control } from 'react-hook-form';
+import type { Control, UseFormSetFocus } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Filters } from './filters';
@@ -28,6 +28,10 @@ type FilterFormValues = z.input<typeof filterFormSchema>;
 
 export interface FilterFieldProps {
   control: Control<FilterFormValues, unknown, z.output<typeof filterFormSchema>>;
+}
+
+export interface FilterFieldPairProps extends FilterFieldProps {
+  setFocus: UseFormSetFocus<FilterFormValues>;
 }
 
 /** An unset filter becomes null, because react-hook-form does not reset a field to undefined. */

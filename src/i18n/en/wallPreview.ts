@@ -9,7 +9,7 @@ export const wallPreview = {
   colors: {
     cream: 'Cream wall',
     white: 'White wall',
-    gray: 'Gray wall',
+    gray: 'Grey wall',
     sage: 'Sage wall',
     navy: 'Navy wall',
   },

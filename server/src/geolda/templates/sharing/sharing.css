@@ -122,7 +122,7 @@ img {
   text-overflow: ellipsis;
   white-space: nowrap;
 }
-.not-found {
+.card.not-found {
   justify-items: center;
   padding-top: 40px;
   text-align: center;
