@@ -1,7 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { fakeServer } from '../../dev/testing/fakeServer';
+import { FakeFailure, fakeServer } from '../../dev/testing/fakeServer';
 import { createPage, createWork } from '../../dev/testing/fixtures';
 import { renderApp } from '../../dev/testing/renderApp';
 import { expectLastSearch } from '../../dev/testing/workSearch';
@@ -69,6 +69,20 @@ test('the search bar opens Explore with a focused field', async () => {
   await userEvent.press(screen.getByText('Search works and artists'));
 
   expect(await screen.findByRole('searchbox')).toHaveProp('autoFocus', true);
+});
+
+test('Retry also reloads the auction section', async () => {
+  fakeServer.setRoute('GET /works', () => new FakeFailure(500, 'internalError'));
+  await renderApp('');
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  await waitFor(() => expect(screen.queryByText('Auctions ending soon')).toBeNull());
+  fakeServer.setRoute('GET /works', ({ query }) =>
+    createPage(query.saleType ? [createWork({ title: 'Moon Jar' })] : []),
+  );
+
+  await userEvent.press(retryButton);
+
+  expect(await screen.findByText('Moon Jar')).toBeOnTheScreen();
 });
 
 test('pull to refresh also refetches the auction section', async () => {

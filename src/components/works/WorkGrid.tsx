@@ -19,7 +19,7 @@ const SKELETON_COLUMNS = [
 
 type WorkGridProps = Pick<
   PagedListProps<WorkSummary>,
-  'query' | 'emptyState' | 'header' | 'refreshControl' | 'onScroll'
+  'query' | 'emptyState' | 'header' | 'refreshControl' | 'onRetry' | 'onScroll'
 > &
   Pick<WorkCardProps, 'subtitle'>;
 

@@ -18,11 +18,13 @@ export function HomeFeed({ children }: PropsWithChildren): ReactElement {
   const sellAction = useSellAction();
   const queryClient = useQueryClient();
   const newWorks = useWorkSearch({ sort: 'newest' });
-  const refreshControl = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
+  const refetchFeed = (): Promise<void> => queryClient.refetchQueries({ type: 'active' });
+  const refreshControl = usePullToRefresh(refetchFeed);
   return (
     <WorkGrid
       query={newWorks}
       refreshControl={refreshControl}
+      onRetry={refetchFeed}
       header={
         <View style={styles.sections}>
           {children}
