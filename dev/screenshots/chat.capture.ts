@@ -18,6 +18,10 @@ function getChatPath(displayName: string): Capture['path'] {
   return async (context) => `chat/${await findCounterpartyId(context, displayName)}`;
 }
 
+async function getArtistChatPath({ findWork }: CaptureContext): Promise<string> {
+  return `chat/${(await findWork('Surf at Hyeopjae')).sellerId}`;
+}
+
 async function blockCornerCafe(context: CaptureContext): Promise<string> {
   const userId = await findCounterpartyId(context, 'Corner Cafe');
   await context.http.put(`/users/${userId}/block`);
@@ -38,11 +42,8 @@ defineCaptures([
   { name: 'messages-empty', login: 'newUser', path: 'messages' },
   { name: 'messages-guest', path: 'messages' },
   { name: 'chat', login: 'artist', path: getChatPath('Blue Door'), endpoint: /\/messages$/ },
-  {
-    name: 'chat-empty',
-    login: 'newUser',
-    path: async ({ findWork }) => `chat/${(await findWork('Surf at Hyeopjae')).sellerId}`,
-  },
+  { name: 'chat-empty', login: 'newUser', path: getArtistChatPath },
+  { name: 'chat-minor', login: 'childArtist', path: getArtistChatPath },
   { name: 'chat-not-found', login: 'newUser', path: 'chat/00000000-0000-4000-8000-000000000000' },
   {
     name: 'chat-menu',

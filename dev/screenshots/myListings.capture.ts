@@ -1,5 +1,6 @@
 import { type CaptureContext, defineCaptures } from './defineCaptures';
 
+const LARGE_COUNTS = { draft: 24, active: 148, sold: 326, ended: 57 };
 const LONG_TITLE = 'The Last Light of a Winter Evening over Hyeopjae Beach, Jeju';
 
 async function createWithdrawnWork({ http, findWork }: CaptureContext): Promise<string> {
@@ -35,6 +36,15 @@ defineCaptures([
       await createWithdrawnWork(context);
       return 'my-listings?tab=ended';
     },
+  },
+  {
+    name: 'my-listings-extreme',
+    login: 'artist',
+    path: 'my-listings?tab=sold',
+    preparePage: (page) =>
+      page.route('**/me/listing-counts', async (route) =>
+        route.fulfill({ response: await route.fetch(), json: LARGE_COUNTS }),
+      ),
   },
   { name: 'my-listings-empty', login: 'newUser', path: 'my-listings' },
   { name: 'my-listings-guest', path: 'my-listings' },

@@ -116,6 +116,17 @@ defineCaptures([
     interact: (page, text) => clickButton(page, text.common.cancel),
   },
   {
+    name: 'transaction-cancel-request-sheet',
+    login: 'buyer',
+    path: createTransactionPath('buyer', 'requested'),
+    interact: (page, text) => clickButton(page, text.transactions.cancel.requestLabel),
+  },
+  {
+    name: 'transaction-complete-dialog',
+    ...PROMISED_SALE,
+    interact: (page, text) => clickButton(page, text.transactions.actions.complete.label),
+  },
+  {
     name: 'transaction-menu',
     ...PROMISED_SALE,
     interact: (page, text) => clickButton(page, text.common.moreOptions),
@@ -140,7 +151,12 @@ defineCaptures([
       return `works/${(await http.get(`/users/${sellerId}/reviews`)).data.items[0].work.id}`;
     },
   },
-  { name: 'rate', login: 'buyer', path: createTransactionPath('buyer', 'completed', '/rate') },
+  {
+    name: 'rate',
+    login: 'buyer',
+    path: createTransactionPath('buyer', 'completed', '/rate'),
+    endpoint: /^\/transactions\//,
+  },
   {
     name: 'rate-closed',
     login: 'buyer',
@@ -154,7 +170,12 @@ defineCaptures([
       await page.getByText('Quiet Flat').scrollIntoViewIfNeeded();
     },
   },
-  { name: 'commissions', login: 'artist', path: 'transactions?tab=commissions' },
+  {
+    name: 'commissions',
+    login: 'artist',
+    path: 'transactions?tab=commissions',
+    endpoint: /^\/commissions$/,
+  },
   { name: 'commissions-empty', login: 'newUser', path: 'transactions?tab=commissions' },
   { name: 'commission', login: 'artist', path: getSentCommissionPath, endpoint: /^\/commissions/ },
   { name: 'commission-sent', login: 'buyer', path: getSentCommissionPath },

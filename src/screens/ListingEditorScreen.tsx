@@ -23,7 +23,12 @@ export function ListingEditorScreen({ route }: ScreenProps<'ListingEditor'>): Re
         {work ? (
           <NotEditableState workId={work.id} />
         ) : (
-          <QueryFallback query={source} skeleton={<EditorSkeleton />} />
+          <QueryFallback
+            query={source}
+            skeleton={<EditorSkeleton />}
+            errorTitle={t('workDetail.errorTitle')}
+            notFoundTitle={t('workDetail.notFoundTitle')}
+          />
         )}
       </AuthGuard>
     </EditorFrame>

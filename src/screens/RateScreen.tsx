@@ -5,9 +5,9 @@ import { Screen } from '../components/layout/Screen';
 import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { AuthGuard } from '../components/states/AuthGuard';
 import { QueryView } from '../components/states/QueryView';
-import { RowListSkeleton } from '../components/states/Skeleton';
 import { StateView } from '../components/states/StateView';
 import { RatingForm } from '../features/ratings/RatingForm';
+import { RatingFormSkeleton } from '../features/ratings/RatingFormSkeleton';
 import { useScreenQuery } from '../hooks/useScreenQuery';
 import { useIsSignedIn } from '../hooks/useSession';
 import type { ScreenProps } from '../navigation/types';
@@ -27,7 +27,7 @@ export function RateScreen({ route, navigation }: ScreenProps<'Rate'>): ReactEle
       <AuthGuard icon="star-outline" title={t('ratings.guestTitle')}>
         <QueryView
           query={query}
-          skeleton={<RowListSkeleton />}
+          skeleton={<RatingFormSkeleton />}
           errorTitle={t('transactions.errorTitle')}
           notFoundTitle={t('transactions.notFoundTitle')}
         >

@@ -55,7 +55,7 @@ test('cancelling without a reason shows the field error', async () => {
   await renderTransaction();
   await pressButton('Cancel request');
 
-  await pressButton('Cancel the trade');
+  await pressButton('Cancel the request');
 
   expect(await screen.findByText('This is required.')).toBeOnTheScreen();
 });
@@ -87,10 +87,13 @@ test('transaction.updated refetches the timeline', async () => {
   expect(await screen.findByText('Sea Studio promised the sale')).toBeOnTheScreen();
 });
 
-test('an open transaction shows the safety notice', async () => {
-  await renderTransaction(PROMISED_FIELDS);
+test.each([
+  ['buyer', /records your agreement only.*before you pay/],
+  ['seller', /records your agreement only.*before you hand over the work/],
+] as const)('an open transaction shows the safety notice of the %s', async (role, expectedText) => {
+  await renderTransaction({ ...PROMISED_FIELDS, role });
 
-  expect(screen.getByText(/records your agreement only/)).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a quote above the budget is pointed out to the buyer', async () => {

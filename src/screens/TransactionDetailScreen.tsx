@@ -9,11 +9,11 @@ import { ScrollContent } from '../components/layout/ScrollContent';
 import type { ListRowProps } from '../components/ListRow';
 import { AuthGuard } from '../components/states/AuthGuard';
 import { QueryView } from '../components/states/QueryView';
+import { SafetyNotice } from '../components/trades/SafetyNotice';
 import { TradeCardsSkeleton } from '../components/trades/TradeCard';
 import { useReportUserAction } from '../components/trades/useReportUserAction';
 import { useBlockAction } from '../features/blocks/useBlockAction';
 import { TransactionRatings } from '../features/ratings/TransactionRatings';
-import { SafetyNotice } from '../features/transactions/SafetyNotice';
 import { Timeline } from '../features/transactions/Timeline';
 import { TransactionActionBar } from '../features/transactions/TransactionActionBar';
 import {
@@ -81,7 +81,9 @@ export function TransactionDetailScreen({ route }: ScreenProps<'TransactionDetai
                 <AboveBudgetNotice transaction={transaction} />
                 <Timeline transaction={transaction} />
                 <TransactionRatings transaction={transaction} />
-                {['requested', 'promised'].includes(transaction.state) && <SafetyNotice />}
+                {['requested', 'promised'].includes(transaction.state) && (
+                  <SafetyNotice message={t(`transactions.safetyNotices.${transaction.role}`)} />
+                )}
               </ScrollContent>
               <TransactionActionBar key={transaction.id} transaction={transaction} />
             </>

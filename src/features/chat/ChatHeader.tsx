@@ -9,9 +9,9 @@ import { ActionSheet } from '../../components/layout/ActionSheet';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import type { ListRowProps } from '../../components/ListRow';
 import { Touchable } from '../../components/Touchable';
+import { useReportUserAction } from '../../components/trades/useReportUserAction';
 import { spacing, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useOpenReport } from '../../hooks/useOpenReport';
 import type { UserSummary } from '../../services/api/generated';
 import { formatUserName } from '../../utils/format';
 
@@ -23,18 +23,11 @@ interface ChatHeaderProps {
 export function ChatHeader({ counterparty, blockAction }: ChatHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const openReport = useOpenReport();
+  const reportAction = useReportUserAction(counterparty);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const name = formatUserName(counterparty);
 
   const openProfile = (): void => navigation.push('ArtistProfile', { artistId: counterparty.id });
-  const reportUser = (): void =>
-    openReport({
-      targetType: 'user',
-      targetId: counterparty.id,
-      title: name,
-      imageUrl: counterparty.avatarUrl ?? undefined,
-    });
 
   const menuButton = (
     <IconButton
@@ -59,7 +52,7 @@ export function ChatHeader({ counterparty, blockAction }: ChatHeaderProps): Reac
         title={name}
         actions={[
           { label: t('chat.viewProfile'), icon: 'person-outline', onPress: openProfile },
-          { label: t('chat.reportUser'), icon: 'flag-outline', onPress: reportUser },
+          { ...reportAction, label: t('chat.reportUser') },
           blockAction,
         ]}
       />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { buildChatRows } from './chatRows';
-import { SafetyNotice } from './HistoryStart';
+import { ChatSafetyNotice } from './HistoryStart';
 import { MessageList } from './MessageList';
 import { useChatAnnouncements } from './useChatAnnouncements';
 import type { ConversationQuery } from './useConversation';
@@ -73,7 +73,7 @@ export function ChatHistory({ counterpartyId, conversationQuery }: ChatHistoryPr
             title={t('chat.firstMessageTitle', { name })}
             message={t('chat.firstMessageHint')}
           />
-          <SafetyNotice />
+          <ChatSafetyNotice />
         </>
       )}
     </ScrollView>

@@ -4,26 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { SafetyNotice } from '../../components/trades/SafetyNotice';
 import { CONTROL_HEIGHT, spacing } from '../../constants/theme';
 import { loadNextPage, type PagedQuery } from '../../hooks/usePagedQuery';
 
-export function SafetyNotice(): ReactElement {
+export function ChatSafetyNotice(): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Notice
-      icon="shield-checkmark-outline"
-      message={t('chat.safetyNotice')}
-      style={styles.notice}
-    />
-  );
+  return <SafetyNotice message={t('chat.safetyNotice')} style={styles.notice} />;
 }
 
 /** Shown above the oldest loaded message: the state of the next page, or the safety notice. */
 export function HistoryStart({ query }: { query: PagedQuery<unknown> }): ReactElement {
   const { t } = useTranslation();
   if (!(query.hasNextPage || query.isLoading || query.isLoadingError)) {
-    return <SafetyNotice />;
+    return <ChatSafetyNotice />;
   }
   return (
     <View style={styles.paging}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListingRow } from './ListingRow';
 import type { IconName } from '../../components/Icon';
 import { PagedList } from '../../components/PagedList';
-import { RowListSkeleton } from '../../components/states/Skeleton';
+import { TradeCardsSkeleton } from '../../components/trades/TradeCard';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { spacing } from '../../constants/theme';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -53,7 +53,7 @@ export function ListingList({ group, onGroupChange }: ListingListProps): ReactEl
         keyExtractor={(work) => work.id}
         renderItem={({ item }) => <ListingRow work={item} />}
         horizontalInset={spacing.lg}
-        skeleton={<RowListSkeleton leading="thumbnail" />}
+        skeleton={<TradeCardsSkeleton />}
         errorTitle={t('listings.list.errorTitle')}
         emptyState={{
           icon: EMPTY_ICON_BY_GROUP[group],

@@ -22,6 +22,7 @@ const SUGGESTION_KEYS = ['changedMind', 'noAgreement', 'noReply'] as const;
 export function CancelButton({ transaction }: { transaction: TransactionDetail }): ReactElement {
   const { t } = useTranslation();
   const { id, state, counterparty } = transaction;
+  const subject = state === 'requested' ? 'request' : 'trade';
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = (): void => setIsSheetVisible(false);
   const form = useForm({
@@ -30,7 +31,7 @@ export function CancelButton({ transaction }: { transaction: TransactionDetail }
   });
   const cancellation = useApiMutation({
     ...cancelTransactionMutation(),
-    successMessage: t('transactions.cancel.success'),
+    successMessage: t(`transactions.cancel.${subject}.success`),
     onSuccess: closeSheet,
   });
   const suggestions = SUGGESTION_KEYS.map((key) => t(`transactions.cancel.suggestions.${key}`));
@@ -43,7 +44,7 @@ export function CancelButton({ transaction }: { transaction: TransactionDetail }
         onPress={() => setIsSheetVisible(true)}
       />
       <BottomSheet
-        title={t('transactions.cancel.title')}
+        title={t(`transactions.cancel.${subject}.title`)}
         isVisible={isSheetVisible}
         onClose={closeSheet}
         footer={
@@ -51,7 +52,7 @@ export function CancelButton({ transaction }: { transaction: TransactionDetail }
             <OfflineHint />
             <Button
               variant="destructive"
-              label={t('transactions.cancel.confirm')}
+              label={t(`transactions.cancel.${subject}.confirm`)}
               needsConnection
               isLoading={cancellation.isPending}
               onPress={form.handleSubmit((body) => cancellation.mutate({ path: { id }, body }))}

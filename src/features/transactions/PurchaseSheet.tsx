@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SafetyNotice } from './SafetyNotice';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { OfflineHint } from '../../components/layout/BottomBar';
 import { BottomSheet, type BottomSheetProps } from '../../components/layout/BottomSheet';
 import { Thumbnail } from '../../components/RemoteImage';
+import { SafetyNotice } from '../../components/trades/SafetyNotice';
 import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
@@ -78,7 +78,7 @@ export function PurchaseSheet({
           {t('transactions.purchase.explanation', { name: work.sellerName })}
         </AppText>
       </View>
-      <SafetyNotice />
+      <SafetyNotice message={t('transactions.safetyNotices.buyer')} />
     </BottomSheet>
   );
 }

@@ -8,7 +8,7 @@ import { TransactionStatePill } from '../../components/trades/TransactionStatePi
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCountdown } from '../../hooks/useCountdown';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useRequireAccount } from '../../hooks/useRequireAccount';
+import { useSellAction } from '../../hooks/useSellAction';
 import {
   listTransactions,
   type PartyRole,
@@ -52,14 +52,14 @@ function TransactionRow({ transaction }: { transaction: TransactionSummary }): R
 export function TransactionList({ role }: { role: PartyRole }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const requireAccount = useRequireAccount();
+  const sellAction = useSellAction();
   const query = usePagedQuery({
     queryKey: listTransactionsQueryKey({ query: { role } }),
     fetchPage: (cursor, signal) => listTransactions({ query: { role, cursor }, signal }),
   });
-  const emptyActionByRole = {
-    buyer: () => navigation.popTo('Tabs', { screen: 'Explore' }),
-    seller: () => requireAccount({ action: 'sell' }, () => navigation.navigate('ListingEditor')),
+  const exploreAction = {
+    label: t('transactions.empty.buyer.action'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
   };
   return (
     <PagedList
@@ -72,7 +72,7 @@ export function TransactionList({ role }: { role: PartyRole }): ReactElement {
         icon: 'receipt-outline',
         title: t(`transactions.empty.${role}.title`),
         message: t(`transactions.empty.${role}.message`),
-        action: { label: t(`transactions.empty.${role}.action`), onPress: emptyActionByRole[role] },
+        action: role === 'buyer' ? exploreAction : sellAction,
       }}
     />
   );

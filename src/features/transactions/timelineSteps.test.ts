@@ -43,3 +43,12 @@ test.each([
 
   expect(getTimelineSteps(transaction).at(-1)?.title).toBe(expectedTitle);
 });
+
+test.each([
+  ['buyer', 'Request declined'],
+  ['seller', 'You declined'],
+] as const)('a decline by the seller gives the %s the title "%s"', (role, expectedTitle) => {
+  const transaction = createTransaction({ role, state: 'declined', declineReason: 'seller' });
+
+  expect(getTimelineSteps(transaction).at(-1)?.title).toBe(expectedTitle);
+});

@@ -69,9 +69,12 @@ function getRatingStep(transaction: TransactionDetail): TimelineStep | null {
 }
 
 function describeFailure(
-  { declineReason, cancelledById, cancelReason, counterparty }: TransactionDetail,
+  { role, declineReason, cancelledById, cancelReason, counterparty }: TransactionDetail,
   name: string,
 ): Pick<TimelineStep, 'title' | 'detail'> {
+  if (declineReason === 'seller' && role === 'seller') {
+    return { title: t('transactions.timeline.declinedByViewer') };
+  }
   if (declineReason) {
     return {
       title: t('transactions.timeline.declined'),

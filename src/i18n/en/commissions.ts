@@ -13,8 +13,10 @@ export const commissions = {
   counterparty: { buyer: 'To {{name}}', seller: 'From {{name}}' },
   nextStep: 'Accept with a quote or decline',
   awaitingAnswer: {
-    buyer: 'Waiting for {{name}} to answer. It closes if the deadline passes first.',
-    seller: 'Questions first? Message {{name}} before you quote. It closes after the deadline.',
+    buyer:
+      'Waiting for {{name}} to answer. If the deadline passes first, it is declined automatically.',
+    seller:
+      'Questions first? Message {{name}} before you quote. If you don’t answer by the deadline, it is declined automatically.',
   },
   imageLabel: 'Reference image {{position}}',
   states: {

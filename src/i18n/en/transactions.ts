@@ -9,8 +9,14 @@ export const transactions = {
   notFoundTitle: 'This transaction isn’t available',
   unavailableWork: 'Unavailable work',
   view: 'View your transaction',
-  safetyNotice:
-    'Geolda records your agreement only. Arrange payment and delivery in chat, and check the work before you pay.',
+  safetyNotices: {
+    buyer:
+      'Geolda records your agreement only. Arrange payment and delivery in chat, and check the work before you pay.',
+    seller:
+      'Geolda records your agreement only. Arrange payment and delivery in chat, and check that you’ve been paid before you hand over the work.',
+  },
+  minorNotice:
+    'Let a parent or guardian handle money, parcels and meetings. Never share your school, address or phone number.',
   safetyHelp: 'How to trade safely',
   reportUser: 'Report {{name}}',
   aboveBudget:
@@ -33,7 +39,6 @@ export const transactions = {
     seller: {
       title: 'No sales yet',
       message: 'When someone wants one of your works, their request appears here.',
-      action: 'Sell a work',
     },
   },
   nextSteps: {
@@ -46,7 +51,7 @@ export const transactions = {
     auctionWon: 'Auction won',
     commissionAccepted: 'Commission accepted',
     awaitingPromise: { buyer: 'Waiting for {{name}} to promise', seller: 'Promise or decline' },
-    expiry: 'Without an answer it is declined on {{date}}.',
+    expiry: 'If there’s no answer by {{date}}, it is declined automatically.',
     promised: { buyer: '{{name}} promised the sale', seller: 'You promised the sale' },
     delivery: 'Payment and delivery',
     markedByNeither: 'Arrange it in chat. Then you both mark it completed.',
@@ -56,6 +61,7 @@ export const transactions = {
     rate: 'Rate each other',
     rated: 'You rated this trade',
     declined: 'Request declined',
+    declinedByViewer: 'You declined',
     cancelledByViewer: 'You cancelled',
     cancelledByCounterparty: '{{name}} cancelled',
     cancelledAutomatically: 'Cancelled automatically',
@@ -73,7 +79,7 @@ export const transactions = {
     promise: {
       label: 'Promise',
       title: 'Promise this work to {{name}}?',
-      message: 'It is reserved for them at {{amount}}, and any other requests are declined.',
+      message: 'You agree to sell it to them for {{amount}}. Any other requests will be declined.',
       auctionMessage: 'You agree to sell it at their winning offer of {{amount}}.',
       confirm: 'Promise the sale',
       success: 'Promised. Arrange payment and delivery in chat.',
@@ -97,12 +103,19 @@ export const transactions = {
   },
   cancel: {
     requestLabel: 'Cancel request',
-    title: 'Cancel this trade?',
+    request: {
+      title: 'Cancel this request?',
+      confirm: 'Cancel the request',
+      success: 'The request was cancelled.',
+    },
+    trade: {
+      title: 'Cancel this trade?',
+      confirm: 'Cancel the trade',
+      success: 'The trade was cancelled.',
+    },
     message: '{{name}} will see your reason. This can’t be undone.',
     reason: 'Reason',
     placeholder: 'Choose one above or write your own',
-    confirm: 'Cancel the trade',
-    success: 'The trade was cancelled.',
     suggestions: {
       changedMind: 'I changed my mind',
       noAgreement: 'We couldn’t agree',

@@ -10,8 +10,14 @@ export const transactions: Translation<typeof english> = {
   notFoundTitle: '볼 수 없는 거래예요',
   unavailableWork: '볼 수 없는 작품',
   view: '내 거래 보기',
-  safetyNotice:
-    '걸다는 거래 약속만 기록해요. 결제와 배송은 채팅으로 정하고, 돈을 보내기 전에 작품을 꼭 확인하세요.',
+  safetyNotices: {
+    buyer:
+      '걸다는 거래 약속만 기록해요. 결제와 배송은 채팅으로 정하고, 돈을 보내기 전에 작품을 꼭 확인하세요.',
+    seller:
+      '걸다는 거래 약속만 기록해요. 결제와 배송은 채팅으로 정하고, 작품을 건네기 전에 돈이 들어왔는지 꼭 확인하세요.',
+  },
+  minorNotice:
+    '돈을 주고받거나 택배를 보내거나 직접 만날 때는 꼭 보호자와 함께하세요. 학교, 주소, 전화번호는 알려 주지 마세요.',
   safetyHelp: '안전하게 거래하는 방법',
   reportUser: '{{name}} 님 신고',
   aboveBudget: '견적이 예산({{budget}})보다 {{difference}} 높아요. 맞지 않으면 취소할 수 있어요.',
@@ -33,7 +39,6 @@ export const transactions: Translation<typeof english> = {
     seller: {
       title: '아직 판매 내역이 없어요',
       message: '내 작품에 들어온 구매 요청이 여기에 모여요.',
-      action: '작품 판매하기',
     },
   },
   nextSteps: {
@@ -59,6 +64,7 @@ export const transactions: Translation<typeof english> = {
     rate: '서로 평가하기',
     rated: '평가를 남겼어요',
     declined: '요청이 거절되었어요',
+    declinedByViewer: '내가 거절했어요',
     cancelledByViewer: '내가 취소했어요',
     cancelledByCounterparty: '{{name}} 님이 취소했어요',
     cancelledAutomatically: '자동으로 취소되었어요',
@@ -76,7 +82,7 @@ export const transactions: Translation<typeof english> = {
     promise: {
       label: '거래 약속하기',
       title: '{{name}} 님과 거래를 약속할까요?',
-      message: '작품이 {{amount}}에 예약되고, 다른 구매 요청은 모두 거절돼요.',
+      message: '{{amount}}에 판매하기로 약속해요. 다른 구매 요청은 모두 거절돼요.',
       auctionMessage: '낙찰가 {{amount}}에 판매하기로 약속해요.',
       confirm: '약속하기',
       success: '거래를 약속했어요. 결제와 배송은 채팅으로 정하세요.',
@@ -100,12 +106,15 @@ export const transactions: Translation<typeof english> = {
   },
   cancel: {
     requestLabel: '요청 취소',
-    title: '거래를 취소할까요?',
+    request: {
+      title: '요청을 취소할까요?',
+      confirm: '요청 취소하기',
+      success: '요청을 취소했어요.',
+    },
+    trade: { title: '거래를 취소할까요?', confirm: '거래 취소하기', success: '거래를 취소했어요.' },
     message: '{{name}} 님에게 취소 사유가 보여요. 취소하면 되돌릴 수 없어요.',
     reason: '취소 사유',
     placeholder: '위에서 고르거나 직접 적어 주세요',
-    confirm: '거래 취소하기',
-    success: '거래를 취소했어요.',
     suggestions: {
       changedMind: '마음이 바뀌었어요',
       noAgreement: '조건이 맞지 않아요',

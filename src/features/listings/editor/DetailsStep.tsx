@@ -63,6 +63,7 @@ export function DetailsStep({ form }: { form: ListingForm }): ReactElement {
         {...focusOnSubmit(form, 'widthCm')}
         characterLimit={fieldLimits.mediumLength}
         placeholder={t('listings.editor.mediumPlaceholder')}
+        hint={t('listings.editor.mediumHint')}
         autoComplete="off"
       />
       <SizeFields form={form} />

@@ -36,6 +36,7 @@ export function PriceStep({ editor }: { editor: ListingEditorState }): ReactElem
           <FormMoneyField
             {...bindField(form, 'startPrice')}
             {...focusOnSubmit(form, 'minIncrement')}
+            hint={t('listings.editor.startPriceHint')}
           />
           <FormMoneyField
             {...bindField(form, 'minIncrement')}
