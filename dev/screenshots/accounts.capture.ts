@@ -32,7 +32,7 @@ defineCaptures([
     async interact(page, text) {
       await page.getByLabel(text.auth.signUp.birthYear).fill(String(new Date().getFullYear() - 12));
       await page.getByRole('checkbox').click();
-      await page.getByText(text.auth.signUp.rulesLink).scrollIntoViewIfNeeded();
+      await page.getByText(text.auth.signUp.guardianEmailHint).scrollIntoViewIfNeeded();
     },
   },
   { name: 'reset-password', path: 'reset-password' },

@@ -137,3 +137,13 @@ test('the rules link opens Help', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Help' })).toBeOnTheScreen();
 });
+
+test('the optional birth year precedes the required display name', async () => {
+  await renderSignUp();
+
+  const [firstLabel] = await screen.findAllByText(/^(Birth year|Display name)$/, {
+    includeHiddenElements: true,
+  });
+
+  expect(firstLabel).toHaveTextContent('Birth year');
+});

@@ -3,7 +3,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { GuardianSection } from './GuardianSection';
 import { SignUpFields } from './SignUpFields';
 import {
   createSignUpSchema,
@@ -61,10 +60,7 @@ export function SignUpForm(): ReactElement {
         />
       }
     >
-      <SignUpFields form={form} />
-      {needsGuardianConsent(birthYear, earliestMinorBirthYear) && (
-        <GuardianSection control={form.control} />
-      )}
+      <SignUpFields form={form} isMinor={needsGuardianConsent(birthYear, earliestMinorBirthYear)} />
       <Divider />
       <View>
         <AppText variant="secondary" color="onSurfaceVariant" isCentered>
