@@ -17,6 +17,8 @@ export interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'>
   skeleton: ReactNode;
   emptyState: StateViewProps;
   errorTitle?: string;
+  /** Replaces `query.refetch` as the action of the error state. */
+  onRetry?(): void;
   /** Scrolls with the list and is shown in every state. */
   header?: ReactElement;
   /** Pads the items but not the header. */
@@ -47,6 +49,7 @@ export function PagedList<Item>({
   skeleton,
   emptyState,
   errorTitle,
+  onRetry,
   header,
   horizontalInset = 0,
   ...listProps
@@ -73,7 +76,7 @@ export function PagedList<Item>({
           {query.data ? (
             <StateView {...emptyState} />
           ) : (
-            <QueryFallback query={query} skeleton={skeleton} errorTitle={errorTitle} />
+            <QueryFallback {...{ query, skeleton, errorTitle, onRetry }} />
           )}
         </View>
       }

@@ -19,6 +19,7 @@ interface QueryFallbackProps {
   /** For example "We couldn’t load the works". */
   errorTitle?: string;
   notFoundTitle?: string;
+  onRetry?(): void;
 }
 
 /** What a query shows while it has no data: not found, offline, error or the skeleton. */
@@ -27,6 +28,7 @@ export function QueryFallback({
   skeleton,
   errorTitle,
   notFoundTitle,
+  onRetry = query.refetch,
 }: QueryFallbackProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -60,7 +62,7 @@ export function QueryFallback({
         tone="error"
         title={errorTitle ?? t('states.errorTitle')}
         message={getErrorMessage(query.error)}
-        action={{ label: t('common.retry'), onPress: query.refetch }}
+        action={{ label: t('common.retry'), onPress: onRetry }}
       />
     );
   }
