@@ -72,6 +72,14 @@ defineCaptures([
   { name: 'account-guest', path: 'account' },
   { name: 'account-delete', login: 'buyer', path: 'account/delete' },
   {
+    name: 'account-delete-confirm',
+    login: 'buyer',
+    path: 'account/delete',
+    interact: (page, text) =>
+      page.getByRole('button', { name: text.account.deletion.submit }).click(),
+  },
+  { name: 'account-browse-only', login: 'browseOnly', path: 'my-page' },
+  {
     name: 'account-hidden',
     login: 'buyer',
     path: 'my-page',

@@ -29,10 +29,12 @@ const OPEN_REPORT: ReportItem = {
   resolvedAt: null,
 };
 
-async function renderAsModerator() {
+async function renderAsModerator(historyState: ReportItem['state'] = 'hidden') {
   fakeServer.setRoute('GET /admin/reports', ({ query }) =>
     createPage([
-      query.list === 'queue' ? OPEN_REPORT : { ...OPEN_REPORT, id: 'report-2', state: 'hidden' },
+      query.list === 'queue'
+        ? OPEN_REPORT
+        : { ...OPEN_REPORT, id: 'report-2', state: historyState },
     ]),
   );
   await renderApp('admin/reports', { user: createCurrentUser({ role: 'moderator' }) });
@@ -96,4 +98,13 @@ test('a hidden report in History can be restored', async () => {
   await confirmDialog('Show this again?', 'Restore');
 
   expect(await screen.findByText('Restored.')).toBeOnTheScreen();
+});
+
+test('a dismissed report in History links to its work', async () => {
+  await renderAsModerator('dismissed');
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'History' }));
+
+  await screen.findByText('Dismissed');
+  expect(screen.getByRole('button', { name: 'Open work' })).toBeOnTheScreen();
 });

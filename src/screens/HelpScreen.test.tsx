@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { fakeServer, NETWORK_FAILURE } from '../../dev/testing/fakeServer';
+import { createCurrentUser } from '../../dev/testing/fixtures';
 import { pressButton } from '../../dev/testing/pressButton';
 import { renderApp } from '../../dev/testing/renderApp';
 
@@ -30,4 +31,14 @@ test('a failed GET /config keeps the rules readable', async () => {
 
   expect(await screen.findByText('Retry')).toBeOnTheScreen();
   expect(screen.getByText('Sell only your own work')).toBeOnTheScreen();
+});
+
+test('a hidden user sees the contact section before the rules', async () => {
+  await renderApp('help', { user: createCurrentUser({ status: 'hidden' }) });
+
+  await waitFor(() =>
+    expect(screen.getAllByText(/^(Contact us|Community rules)$/)[0]).toHaveTextContent(
+      'Contact us',
+    ),
+  );
 });

@@ -11,7 +11,8 @@ import { createThemedStyles } from '../context/ThemeContext';
 import { AccountStatusNotice } from '../features/consent/AccountStatusNotice';
 import { ListingCountsCard } from '../features/listings/ListingCountsCard';
 import { GuestHeader, ProfileHeader } from '../features/myPage/ProfileHeader';
-import { RoleList, SettingsList } from '../features/myPage/SettingsList';
+import { AdminReportsLink, ArtistProfileLink } from '../features/myPage/RoleLinks';
+import { SettingsList } from '../features/myPage/SettingsList';
 import { ShortcutGrid } from '../features/myPage/ShortcutGrid';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useIsSignedIn } from '../hooks/useSession';
@@ -29,9 +30,10 @@ export function MyPageScreen(): ReactElement {
         {isSignedIn && (
           <>
             <AccountStatusNotice />
+            <AdminReportsLink />
             <ShortcutGrid />
             <ListingCountsCard />
-            <RoleList />
+            <ArtistProfileLink />
           </>
         )}
         <SettingsList />

@@ -18,7 +18,7 @@ interface ReportProps {
   report: ReportItem;
 }
 
-function OpenTargetButton({ report }: ReportProps): ReactElement {
+export function OpenTargetButton({ report }: ReportProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isWork = report.targetType === 'work';

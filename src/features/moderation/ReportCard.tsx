@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { OpenReportActions, RestoreAction } from './ReportActions';
+import { OpenReportActions, OpenTargetButton, RestoreAction } from './ReportActions';
 import { ReportedContent } from './ReportedContent';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -54,6 +54,7 @@ export function ReportCard({ report }: { report: ReportItem }): ReactElement {
       {/* The keys keep a recycled row from showing another report's pending action. */}
       {report.state === 'open' && <OpenReportActions key={report.id} report={report} />}
       {report.state === 'hidden' && <RestoreAction key={report.id} report={report} />}
+      {report.state === 'dismissed' && <OpenTargetButton report={report} />}
     </Card>
   );
 }

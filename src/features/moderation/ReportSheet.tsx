@@ -62,6 +62,7 @@ export function ReportSheet({ target }: { target: ReportTarget }): ReactElement 
           ))}
         </View>
       </Field>
+      <Notice icon="lock-closed-outline" message={t('moderation.report.privacy')} />
       <FormTextField
         control={form.control}
         name="reason"
@@ -70,7 +71,6 @@ export function ReportSheet({ target }: { target: ReportTarget }): ReactElement 
         characterLimit={reasonSchema.maxLength}
         multiline
       />
-      <Notice icon="lock-closed-outline" message={t('moderation.report.privacy')} />
     </BottomSheet>
   );
 }

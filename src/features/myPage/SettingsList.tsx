@@ -6,39 +6,10 @@ import { useSignOut } from './useSignOut';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { type Preferences, usePreferences } from '../../context/PreferencesContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCurrentUser, useIsSignedIn } from '../../hooks/useSession';
+import { useIsSignedIn } from '../../hooks/useSession';
 
 const APPEARANCES: Preferences['appearance'][] = ['system', 'light', 'dark'];
 const LANGUAGES: Preferences['language'][] = ['system', 'ko', 'en'];
-
-/** The rows that only an artist or a moderator has. */
-export function RoleList(): ReactElement | null {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const user = useCurrentUser();
-  const isModerator = user?.role === 'moderator';
-  if (user?.status !== 'active' || !(user.isArtist || isModerator)) {
-    return null;
-  }
-  return (
-    <ListGroup>
-      {user.isArtist && (
-        <ListRow
-          icon="color-palette-outline"
-          label={t('myPage.artistProfile')}
-          onPress={() => navigation.navigate('ArtistProfile', { artistId: user.id })}
-        />
-      )}
-      {isModerator && (
-        <ListRow
-          icon="flag-outline"
-          label={t('myPage.adminReports')}
-          onPress={() => navigation.navigate('AdminReports')}
-        />
-      )}
-    </ListGroup>
-  );
-}
 
 export function SettingsList(): ReactElement {
   const { t } = useTranslation();

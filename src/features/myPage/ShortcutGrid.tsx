@@ -37,7 +37,7 @@ function Shortcut({ routeName, icon, label, detail }: ShortcutProps): ReactEleme
         <View style={styles.text}>
           <AppText weight="semiBold">{label}</AppText>
           <AppText variant="secondary" color="onSurfaceVariant">
-            {detail}
+            {detail ?? '–'}
           </AppText>
         </View>
       </Card>

@@ -8,5 +8,6 @@
     "이 주소로 가입한 걸다 계정이 있다면 곧 링크가 도착합니다. 1시간 안에 링크를 열어 삭제를 확인해 주세요."
   ) }}</p>
   <p class="secondary">{{ translate("Nothing there? Look in your spam folder.", "메일이 보이지 않으면 스팸함도 확인해 주세요.") }}</p>
+  <a href="/account-deletion">{{ translate("Use another email", "다른 이메일 입력") }}</a>
 </section>
 {% endblock %}

@@ -20,8 +20,13 @@ footer {
   font-size: 13px;
   text-align: center;
 }
-footer a {
+a {
   color: var(--primary);
+}
+.card > a {
+  font-weight: 600;
+  margin: -11px 0;
+  padding: 11px 0;
 }
 .status {
   background: var(--primary-tint);
