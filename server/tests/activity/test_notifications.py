@@ -120,3 +120,17 @@ async def test_rolled_back_notification_publishes_nothing(database, buyer, fetch
         await session.rollback()
 
     assert await fetch_published_events(get_user_topic(buyer.id)) == []
+
+
+async def test_query_count_does_not_grow_with_list(
+    buyer_client, notify_buyer, create_work, seller, record_queries
+):
+    with record_queries() as empty_list_statements:
+        await list_notifications(buyer_client)
+    for _ in range(5):
+        await notify_buyer(actor_id=seller.id, work_id=(await create_work()).id)
+
+    with record_queries() as statements:
+        await list_notifications(buyer_client)
+
+    assert len(statements) == len(empty_list_statements)

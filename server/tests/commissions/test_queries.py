@@ -28,7 +28,7 @@ async def test_list_and_detail_sign_reference_image(seller_client, commission_wi
 
     for image in (item["cover"], detail["refImages"][0]):
         query = UrlSignature(**httpx.URL(image["url"]).params)
-        assert verify_signature(settings, image["path"], query) is Audience.MEMBER
+        assert verify_signature(settings, image["path"], query) is Audience.USER
 
 
 async def test_detail_for_unrelated_user_returns_404(unrelated_client, commission_with_image):

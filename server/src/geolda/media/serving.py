@@ -22,15 +22,19 @@ IS_VISIBLE = exists().where(
 )
 SELECT_CAN_FETCH_BY_AUDIENCE = {
     None: select(IS_VISIBLE.where(Media.purpose.in_(PUBLIC_PURPOSES))),
-    Audience.MEMBER: select(IS_VISIBLE),
+    Audience.USER: select(IS_VISIBLE),
     Audience.MODERATOR: select(exists().where(Media.path == bindparam("path"))),
 }
 
 
 async def serve_media_file(
-    session: AsyncSession, settings: Settings, path: str, file_name: str, query: UrlSignature
+    session: AsyncSession,
+    settings: Settings,
+    path: str,
+    file_name: str,
+    url_signature: UrlSignature,
 ) -> Response:
-    audience = verify_signature(settings, path, query)
+    audience = verify_signature(settings, path, url_signature)
     if not await session.scalar(SELECT_CAN_FETCH_BY_AUDIENCE[audience], {"path": path}):
         raise NotFoundError("Media", path)
     # Release the connection, so that a slow disk cannot exhaust the pool.

@@ -11,7 +11,7 @@ EXPIRY_STEP_SECONDS = 3600
 
 
 class Audience(StrEnum):
-    MEMBER = "member"
+    USER = "user"
     # Also valid while the image or its owner is hidden.
     MODERATOR = "moderator"
 
@@ -22,7 +22,7 @@ def compute_signature(settings: Settings, path: str, expires: int, audience: Aud
 
 
 def sign_image(
-    settings: Settings, image: StoredImage, audience: Audience = Audience.MEMBER
+    settings: Settings, image: StoredImage, audience: Audience = Audience.USER
 ) -> StoredImage:
     """Return `image` with URLs that last one to two hours and stay identical within an hour."""
     current_step = int(get_current_time().timestamp()) // EXPIRY_STEP_SECONDS
@@ -31,12 +31,12 @@ def sign_image(
     return image.model_copy(update={"query_string": f"?expires={expires}&signature={signature}"})
 
 
-def verify_signature(settings: Settings, path: str, query: UrlSignature) -> Audience | None:
+def verify_signature(settings: Settings, path: str, url_signature: UrlSignature) -> Audience | None:
     """Return the URL's audience, or None if its signature is missing, wrong or expired."""
-    if query.expires <= get_current_time().timestamp():
+    if url_signature.expires <= get_current_time().timestamp():
         return None
     for audience in Audience:
-        expected_signature = compute_signature(settings, path, query.expires, audience)
-        if hmac.compare_digest(query.signature.encode(), expected_signature.encode()):
+        expected_signature = compute_signature(settings, path, url_signature.expires, audience)
+        if hmac.compare_digest(url_signature.signature.encode(), expected_signature.encode()):
             return audience
     return None

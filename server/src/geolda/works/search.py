@@ -82,7 +82,7 @@ async def search_works(session: AsyncSession, search: WorkSearch) -> Page[WorkSu
     if search.query:
         parameters |= build_text_parameters(search.query)
         # The token index reads and sorts every match, which is slow for a common word, and the
-        # planner cannot tell which words are common. Those fill a page from the first works.
+        # planner cannot tell which words are common. Such a word fills a page within the window.
         window_query = build_search_query(search.sort, tuple(parameters), is_window_scan=True)
         page = await window_query.fetch_page(session, search.cursor, **parameters)
         if page.next_cursor is not None:
