@@ -38,6 +38,7 @@ const lightColors = {
 
 const darkColors: typeof lightColors = {
   ...fixedColors,
+  backdrop: 'rgba(0, 0, 0, 0.8)',
   background: '#0D0D0D',
   surface: '#1A1A1A',
   surfaceVariant: '#222222',
