@@ -36,7 +36,7 @@ export function serveConversationList(overrides: Partial<ConversationSummary> = 
     counterparty: createUserSummary(),
     unreadCount: 0,
     lastMessageAt: createMessage(1).sentAt,
-    lastMessage: { senderId: 'artist-1', text: 'It is framed.' },
+    lastMessage: { id: 'message-1', senderId: 'artist-1', text: 'It is framed.' },
     ...overrides,
   };
   fakeServer.setRoute('GET /conversations', () => createPage([summary]));

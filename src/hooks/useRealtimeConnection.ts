@@ -24,7 +24,7 @@ export function useRealtimeConnection(): void {
     const unsubscribe = realtime.isConnected.subscribe((isConnected) => {
       if (isConnected) {
         // Any event may have been missed while the socket was closed.
-        void queryClient.invalidateQueries();
+        void invalidateAfterEvent(queryClient);
         void measureClockOffset();
       }
     });

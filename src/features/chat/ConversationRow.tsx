@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatConversationTime, formatMessageContent, formatMessageStatus } from './chatText';
+import { useMarkRead } from './useMessages';
 import { useQueuedMessages } from './useSendQueue';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
@@ -26,6 +27,7 @@ export function ConversationRow({
   const { lastMessage, lastMessageAt, unreadCount = 0 } = conversation ?? {};
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const markRead = useMarkRead();
   const queuedMessage = useQueuedMessages(counterparty.id).at(-1);
   const isUnread = unreadCount > 0;
   const name = formatUserName(counterparty);
@@ -36,6 +38,15 @@ export function ConversationRow({
   const status = queuedMessage
     ? formatMessageStatus(queuedMessage)
     : lastMessageAt && formatConversationTime(lastMessageAt);
+
+  function openChat(): void {
+    // Clears the badge even if the user leaves before the history has loaded.
+    if (isUnread && conversation?.lastMessage) {
+      markRead(conversation.id, conversation.lastMessage.id);
+    }
+    navigation.navigate('Chat', { userId: counterparty.id });
+  }
+
   return (
     <Touchable
       role="link"
@@ -45,7 +56,7 @@ export function ConversationRow({
         preview,
         status,
       )}
-      onPress={() => navigation.navigate('Chat', { userId: counterparty.id })}
+      onPress={openChat}
       style={styles.row}
     >
       <Avatar user={counterparty} size={52} />

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { discardOlderPages } from './messageCache';
 import { useServices } from '../../context/ServicesContext';
@@ -29,20 +29,28 @@ export function useMessages(conversationId: string | null | undefined): PagedQue
   });
 }
 
-/** Marks the conversation read up to `message` while the screen is focused. */
-export function useReadPosition(message: MessageItem | undefined): void {
-  const isFocused = useIsFocused();
-  const isOnline = useIsOnline();
+export function useMarkRead(): (conversationId: string, messageId: string) => void {
   const { mutate: markRead } = useMutation({
     ...markConversationReadMutation(),
     // The server's `badge.update` event refreshes the counts.
     meta: { updatesCache: true },
     retry: (failureCount, error) => failureCount < MARK_READ_RETRY_COUNT && isTransientError(error),
   });
+  return useCallback(
+    (id, messageId) => markRead({ path: { id }, body: { messageId } }),
+    [markRead],
+  );
+}
+
+/** Marks the conversation read up to `message` while the screen is focused. */
+export function useReadPosition(message: MessageItem | undefined): void {
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const markRead = useMarkRead();
   const { id: messageId, conversationId } = message ?? {};
   useEffect(() => {
     if (isFocused && isOnline && conversationId && messageId) {
-      markRead({ path: { id: conversationId }, body: { messageId } });
+      markRead(conversationId, messageId);
     }
   }, [isFocused, isOnline, conversationId, messageId, markRead]);
 }

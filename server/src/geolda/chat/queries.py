@@ -66,7 +66,7 @@ CONVERSATIONS = PagedQuery(
         select_user_summary(MEMBERSHIP.counterparty_id).label("counterparty"),
         MEMBERSHIP.unread_count,
         MEMBERSHIP.last_message_at,
-        select(build_json_object(sender_id=Message.sender_id, text=Message.text))
+        select(build_json_object(id=Message.id, sender_id=Message.sender_id, text=Message.text))
         .where(Message.conversation_id == MEMBERSHIP.id, ~Message.is_hidden)
         .order_by(Message.sent_at.desc())
         .limit(1)

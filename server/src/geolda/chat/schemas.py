@@ -22,6 +22,7 @@ class ConversationReference(ApiModel):
 
 
 class MessagePreview(ApiModel):
+    id: UUID
     sender_id: UUID
     # None for a message that holds only an image.
     text: str | None
