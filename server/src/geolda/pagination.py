@@ -37,6 +37,34 @@ class Page(ApiModel, Generic[Item]):
     next_cursor: str | None
 
 
+class Keyset:
+    """A unique sort key: its ORDER BY terms, its cursor, and the condition for later rows."""
+
+    def __init__(self, columns: Sequence[SQLColumnExpression[Any]], is_descending: bool) -> None:
+        self.labels: list[Label[Any]] = [
+            column.label(f"sort_key_{index}") for index, column in enumerate(columns)
+        ]
+        self.ordering = [column.desc() if is_descending else column.asc() for column in columns]
+        row_key = tuple_(*columns)
+        cursor_key = tuple_(*(bindparam(label.name, type_=label.type) for label in self.labels))
+        self.is_after_cursor = row_key < cursor_key if is_descending else row_key > cursor_key
+
+    def encode_cursor(self, row: Mapping[str, object]) -> str:
+        key_values = [row[label.name] for label in self.labels]
+        return urlsafe_b64encode(to_json(key_values, fallback=str)).decode()
+
+    def decode_cursor(self, cursor: str) -> dict[str, object]:
+        """Return the bind values of `is_after_cursor`."""
+        try:
+            key_values = from_json(urlsafe_b64decode(cursor))
+            return {
+                label.name: CURSOR_VALUE_ADAPTERS[label.type.python_type].validate_python(value)
+                for label, value in zip(self.labels, key_values, strict=True)
+            }
+        except (ValueError, TypeError) as error:
+            raise InvalidFieldsError({"cursor": "is not a nextCursor of this list"}) from error
+
+
 class PagedQuery(Generic[Item]):
     """A SELECT whose column labels are the item's field names, ordered by a unique sort key.
 
@@ -55,19 +83,13 @@ class PagedQuery(Generic[Item]):
     ) -> None:
         self._page_type = page_type
         self._page_size = page_size
-        self._key_columns: list[Label[Any]] = [
-            key.label(f"sort_key_{index}") for index, key in enumerate(sort_key)
-        ]
+        self._keyset = Keyset(sort_key, is_descending)
         self._first_page = (
-            statement.add_columns(*self._key_columns)
-            .order_by(*(key.desc() if is_descending else key.asc() for key in sort_key))
+            statement.add_columns(*self._keyset.labels)
+            .order_by(*self._keyset.ordering)
             .limit(page_size + 1)
         )
-        row_key = tuple_(*sort_key)
-        cursor_key = tuple_(*(bindparam(key.name, type_=key.type) for key in self._key_columns))
-        self._later_page = self._first_page.where(
-            row_key < cursor_key if is_descending else row_key > cursor_key
-        )
+        self._later_page = self._first_page.where(self._keyset.is_after_cursor)
 
     async def fetch_page(
         self, session: AsyncSession, cursor: str | None, **parameters: object
@@ -76,26 +98,12 @@ class PagedQuery(Generic[Item]):
         connection = await session.connection()
         if cursor:
             result = await connection.execute(
-                self._later_page, parameters | self._decode_cursor(cursor)
+                self._later_page, parameters | self._keyset.decode_cursor(cursor)
             )
         else:
             result = await connection.execute(self._first_page, parameters)
         column_names = list(result.keys())
         rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
         items = rows[: self._page_size]
-        next_cursor = self._encode_cursor(items[-1]) if len(rows) > len(items) else None
+        next_cursor = self._keyset.encode_cursor(items[-1]) if len(rows) > len(items) else None
         return self._page_type.model_validate({"items": items, "next_cursor": next_cursor})
-
-    def _encode_cursor(self, row: Mapping[str, object]) -> str:
-        key_values = [row[column.name] for column in self._key_columns]
-        return urlsafe_b64encode(to_json(key_values, fallback=str)).decode()
-
-    def _decode_cursor(self, cursor: str) -> dict[str, object]:
-        try:
-            key_values = from_json(urlsafe_b64decode(cursor))
-            return {
-                column.name: CURSOR_VALUE_ADAPTERS[column.type.python_type].validate_python(value)
-                for column, value in zip(self._key_columns, key_values, strict=True)
-            }
-        except (ValueError, TypeError) as error:
-            raise InvalidFieldsError({"cursor": "is not a nextCursor of this list"}) from error

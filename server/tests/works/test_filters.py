@@ -3,7 +3,7 @@ import pytest
 from geolda.models.region import Region
 from geolda.models.user import UserStatus
 from geolda.models.work import Category, WorkStatus
-from geolda.works.search import build_search_query
+from geolda.works.search import build_filter_query
 
 
 @pytest.mark.parametrize("status", sorted(set(WorkStatus) - {WorkStatus.ACTIVE}))
@@ -126,9 +126,9 @@ async def test_signed_in_filtered_list_runs_one_statement(
 
 
 async def test_same_filter_names_build_one_statement(list_titles):
-    build_search_query.cache_clear()
+    build_filter_query.cache_clear()
 
     await list_titles(region="jeju", category="painting")
     await list_titles(category="craft", region="seoul")
 
-    assert build_search_query.cache_info().misses == 1
+    assert build_filter_query.cache_info().misses == 1

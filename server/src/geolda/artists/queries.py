@@ -13,7 +13,11 @@ from geolda.models.work import Work
 from geolda.pagination import Page, PagedQuery
 from geolda.works.artist_works import IS_ON_PROFILE
 from geolda.works.queries import SELECT_WORK_SUMMARIES
-from geolda.works.text_search import build_text_conditions, build_text_parameters
+from geolda.works.text_search import (
+    build_pattern_condition,
+    build_text_parameters,
+    build_token_condition,
+)
 
 ARTIST_ID = bindparam("artist_id", type_=Uuid)
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
@@ -63,7 +67,9 @@ POPULAR_ARTISTS = PagedQuery(
 MATCHING_ARTISTS = PagedQuery(
     Page[ArtistSummary],
     SELECT_ARTIST_SUMMARIES.where(
-        User.is_artist, *build_text_conditions(User.search_text).values()
+        User.is_artist,
+        build_token_condition(User.search_text),
+        build_pattern_condition(User.search_text),
     ),
     POPULARITY_SORT_KEY,
 )

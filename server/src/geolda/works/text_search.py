@@ -17,13 +17,15 @@ def bind_lowercase_words(parameter_name: str) -> ColumnElement[Sequence[str]]:
     return func.string_to_array(func.lower(bindparam(parameter_name)), " ", type_=ARRAY(Text))
 
 
-def build_text_conditions(search_text: SQLColumnExpression[str]) -> dict[str, ColumnElement[bool]]:
-    """Return the conditions on an NFKC, lowercased column, keyed by their parameter names."""
+def build_token_condition(search_text: SQLColumnExpression[str]) -> ColumnElement[bool]:
+    """Match a superset of the pattern condition's rows, through the GIN index on `search_text`."""
     tokens = func.get_search_tokens(search_text, type_=ARRAY(Text))
-    return {
-        "search_tokens": tokens.contains(bind_lowercase_words("search_tokens")),
-        "search_patterns": search_text.like(all_(bind_lowercase_words("search_patterns"))),
-    }
+    return tokens.contains(bind_lowercase_words("search_tokens"))
+
+
+def build_pattern_condition(search_text: SQLColumnExpression[str]) -> ColumnElement[bool]:
+    """Require every word in `search_text`, which must be NFKC-normalized and lowercased."""
+    return search_text.like(all_(bind_lowercase_words("search_patterns")))
 
 
 def build_text_parameters(query: str) -> dict[str, str]:
