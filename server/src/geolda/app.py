@@ -20,6 +20,9 @@ from geolda.realtime.listener import run_listener
 from geolda.routers import ROUTERS
 from geolda.settings import Settings
 
+# The default of 700 allocations starts a collection during almost every list response.
+GARBAGE_COLLECTION_THRESHOLD = 20_000
+
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
     "4XX": {"model": ErrorResponse, "description": "The request was refused."},
     "5XX": {"model": ErrorResponse, "description": "The server failed."},
@@ -52,6 +55,7 @@ def create_app(settings: Settings, push_sender: PushSender, email_sender: EmailS
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
         # Excludes the start-up objects from garbage collection passes.
         gc.freeze()
+        gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
         scheduler = create_scheduler(database, settings, push_sender, email_sender)
         async with run_listener(settings.database_url, event_hub):
             scheduler.start_jobs()

@@ -1,6 +1,7 @@
 """FastAPI dependencies that every router shares."""
 
 from collections.abc import AsyncIterator
+from contextlib import aclosing
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -24,10 +25,13 @@ async def get_database(connection: HTTPConnection) -> Database:
 async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Run a request in one transaction. A GET only reads, so it skips BEGIN and COMMIT."""
     database = await get_database(request)
-    is_read = request.method == "GET"
-    context = database.open_autocommit_session() if is_read else database.begin_transaction()
-    async with context as session:
-        yield session
+    if request.method == "GET":
+        # The session's own context manager starts a task to close it, which doubles its cost.
+        async with aclosing(database.open_autocommit_session()) as session:
+            yield session
+    else:
+        async with database.begin_transaction() as session:
+            yield session
 
 
 async def get_client_ip_address(request: Request) -> str:

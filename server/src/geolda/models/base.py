@@ -1,9 +1,10 @@
 import enum
+from collections.abc import Callable
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import DateTime, Dialect, Enum, ForeignKey, MetaData, Text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
@@ -17,6 +18,14 @@ CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
 
 def get_enum_values(enum_type: type[enum.Enum]) -> list[str]:
     return [member.value for member in enum_type]
+
+
+class TextEnum(Enum):
+    def result_processor(self, dialect: Dialect, coltype: object) -> Callable[[Any], Any]:
+        """Look members up in C. The default costs two Python calls per value, 10% of a list."""
+        assert self.enum_class is not None
+        member_by_value = {member.value: member for member in self.enum_class}
+        return {**member_by_value, None: None}.__getitem__
 
 
 class Base(DeclarativeBase):
@@ -34,7 +43,7 @@ class Base(DeclarativeBase):
             str: Text,
             list[str]: ARRAY(Text),
             datetime: DateTime(timezone=True),
-            enum.Enum: Enum(
+            enum.Enum: TextEnum(
                 enum.Enum,
                 native_enum=False,
                 create_constraint=True,
