@@ -1,5 +1,8 @@
+from datetime import timedelta
+
 import pytest
 
+from geolda.clock import get_current_time
 from geolda.models.offer import Offer
 from geolda.models.user import UserStatus
 from geolda.models.work import WorkStatus
@@ -21,6 +24,22 @@ def create_auction_per_status(create_auction, insert_row, buyer):
             await insert_row(Offer(work_id=work.id, bidder_id=buyer.id, amount=100_000))
 
     return create_auction_per_status
+
+
+@pytest.fixture
+def create_auctions_ending_in(create_auction, buyer):
+    async def create_auctions_ending_in(hour_counts):
+        """Each work's title is its hour count. A negative count creates a closed auction."""
+        for hour_count in hour_counts:
+            await create_auction(
+                120_000,
+                buyer,
+                title=str(hour_count),
+                status=WorkStatus.ACTIVE if hour_count > 0 else WorkStatus.SOLD,
+                ends_at=get_current_time() + timedelta(hours=hour_count),
+            )
+
+    return create_auctions_ending_in
 
 
 @pytest.mark.parametrize("status", ["leading", "outbid", "won", "lost"])
@@ -54,13 +73,27 @@ async def test_leading_auction_shows_own_maximum(post_offer, buyer, buyer_client
     assert item["maximumAmount"] == 200_000
 
 
-async def test_pages_list_each_auction_once_latest_offer_first(buyer, buyer_client, create_auction):
-    work_ids = [str((await create_auction(120_000, buyer)).id) for _ in range(PAGE_SIZE + 1)]
+async def test_running_auctions_by_earliest_end_precede_closed_ones_by_latest_end(
+    buyer_client, create_auctions_ending_in
+):
+    await create_auctions_ending_in([-2, 1, -1, 3, -3, 2])
+
+    items = await list_my_offers(buyer_client)
+
+    assert [int(item["title"]) for item in items] == [1, 2, 3, -1, -2, -3]
+
+
+@pytest.mark.parametrize("running_count", [1, PAGE_SIZE, PAGE_SIZE + 1])
+async def test_pages_list_each_auction_once(buyer_client, create_auctions_ending_in, running_count):
+    running_hours = [index + 1 for index in range(running_count)]
+    closed_hours = [-index - 1 for index in range(PAGE_SIZE + 2 - running_count)]
+    await create_auctions_ending_in(closed_hours + running_hours)
 
     first_page = (await buyer_client.get("/me/offers")).json()
     later_items = await list_my_offers(buyer_client, cursor=first_page["nextCursor"])
 
-    assert [item["id"] for item in first_page["items"] + later_items] == work_ids[::-1]
+    listed_hours = [int(item["title"]) for item in first_page["items"] + later_items]
+    assert listed_hours == running_hours + closed_hours
 
 
 async def test_list_excludes_other_bidders_auctions(buyer_client, auction):

@@ -1,6 +1,7 @@
+from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, case, exists, func, select
+from sqlalchemy import bindparam, case, exists, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -8,7 +9,7 @@ from geolda.auctions.schemas import MyOfferItem, OfferHistoryItem
 from geolda.errors import NotFoundError
 from geolda.models.offer import Offer
 from geolda.models.user import User, UserStatus
-from geolda.models.work import SaleType, Work
+from geolda.models.work import SaleType, Work, WorkStatus
 from geolda.pagination import Page, PagedQuery
 from geolda.works.detail import CAN_VIEW_WORK, IS_HIGHEST_BIDDER, VIEWER_ID
 from geolda.works.queries import IS_WORK_PUBLIC, SELECT_WORK_SUMMARIES, select_bid_status
@@ -55,11 +56,21 @@ SELECT_MY_OFFERS = (
     .join(Offer, Offer.work_id == Work.id)
     .where(Offer.bidder_id == VIEWER_ID, IS_VALID_OFFER, ~HAS_HIGHER_OWN_OFFER, IS_WORK_PUBLIC)
 )
-MY_OFFERS = PagedQuery(Page[MyOfferItem], SELECT_MY_OFFERS, sort_key=[Offer.created_at, Offer.id])
+
+# Running auctions come first, ending soonest first, then closed ones, latest end first. A keyset
+# has one direction, so a closed auction's end is mirrored around a time that follows every end.
+MIRROR_TIME = literal(datetime(5000, 1, 1, tzinfo=UTC), Work.ends_at.type)
+MIRRORED_END = MIRROR_TIME + (MIRROR_TIME - Work.ends_at)
+MY_OFFERS_SORT_KEY = (
+    case((Work.status == WorkStatus.ACTIVE, Work.ends_at), else_=MIRRORED_END),
+    Work.id,
+)
+MY_OFFERS = PagedQuery(Page[MyOfferItem], SELECT_MY_OFFERS, MY_OFFERS_SORT_KEY, is_descending=False)
 MY_OFFERS_WITH_STATUS = PagedQuery(
     Page[MyOfferItem],
     SELECT_MY_OFFERS.where(select_bid_status(VIEWER_ID) == bindparam("bid_status")),
-    sort_key=[Offer.created_at, Offer.id],
+    MY_OFFERS_SORT_KEY,
+    is_descending=False,
 )
 
 
