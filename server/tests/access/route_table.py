@@ -90,6 +90,7 @@ HTTP_ROUTES = [
     Route("PATCH /me", ACTIVE, json={"bio": "Hello"}),
     Route("DELETE /me", SIGNED_IN),
     Route("PUT /me/password", SIGNED_IN, json=PASSWORD_CHANGE),
+    Route("GET /me/guardian-consent", SIGNED_IN),
     Route("PUT /me/guardian-consent", BROWSE_ONLY, json=CONSENT),
     Route("GET /guardian-consent", LINK_TOKEN),
     Route("POST /guardian-consent/withdraw", LINK_TOKEN),

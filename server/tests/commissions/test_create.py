@@ -36,6 +36,24 @@ async def test_commission_notifies_artist(send_commission, seller, fetch_notific
     assert await fetch_notification_types(seller) == [NotificationType.COMMISSION_RECEIVED]
 
 
+async def test_repeated_client_id_returns_first_commission(send_commission):
+    first_response = await send_commission(clientId="commission-1")
+
+    response = await send_commission(clientId="commission-1")
+
+    assert response.json()["id"] == first_response.json()["id"]
+
+
+async def test_repeated_client_id_notifies_artist_once(
+    send_commission, seller, fetch_notification_types
+):
+    await send_commission(clientId="commission-1")
+
+    await send_commission(clientId="commission-1")
+
+    assert await fetch_notification_types(seller) == [NotificationType.COMMISSION_RECEIVED]
+
+
 async def test_reference_images_keep_order_without_duplicates(send_commission, create_media, buyer):
     paths = [(await create_media(buyer.id, purpose=MediaPurpose.COMMISSION)).path for _ in range(3)]
 

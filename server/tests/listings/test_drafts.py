@@ -1,3 +1,4 @@
+import asyncio
 import unicodedata
 
 import pytest
@@ -18,6 +19,29 @@ async def test_title_alone_creates_draft(post_draft):
     response = await post_draft()
 
     assert (response.status_code, response.json()["status"]) == (201, "draft")
+
+
+async def test_concurrent_requests_with_one_client_id_create_one_draft(post_draft):
+    responses = await asyncio.gather(*(post_draft(clientId="draft-1") for _ in range(5)))
+
+    assert len({response.json()["id"] for response in responses}) == 1
+
+
+async def test_repeated_client_id_updates_draft(post_draft, seller_client):
+    await post_draft(clientId="draft-1")
+
+    await post_draft(clientId="draft-1", title="Sunrise")
+
+    [draft] = (await seller_client.get("/me/listings?group=draft")).json()["items"]
+    assert draft["title"] == "Sunrise"
+
+
+async def test_client_id_of_other_user_creates_separate_draft(post_draft, unrelated_client):
+    first_response = await post_draft(clientId="draft-1")
+
+    response = await unrelated_client.post("/works", json={"title": "Moon", "clientId": "draft-1"})
+
+    assert response.json()["id"] != first_response.json()["id"]
 
 
 async def test_title_of_60_nfd_syllables_is_stored_as_nfc(post_draft):

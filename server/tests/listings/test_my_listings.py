@@ -1,5 +1,6 @@
 import pytest
 
+from geolda.models.transaction import TransactionState
 from geolda.models.work import WorkStatus
 from geolda.pagination import PAGE_SIZE
 
@@ -51,6 +52,47 @@ async def test_pages_list_each_draft_once_newest_first(seller_client, create_dra
     second_page = (await seller_client.get("/me/listings", params=parameters)).json()
 
     assert [work["id"] for work in first_page["items"] + second_page["items"]] == draft_ids[::-1]
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_titles"),
+    [
+        ("JAR blue", {"Blue Moon Jar"}),
+        ("항아리", {"달항아리"}),
+        ("%", {"100% Blue"}),
+        ("canvas", set()),
+        (" ", {"Blue Moon Jar", "달항아리", "100% Blue"}),
+    ],
+)
+async def test_query_matches_every_word_in_title(
+    seller_client, create_draft, query, expected_titles
+):
+    for title in ["Blue Moon Jar", "달항아리", "100% Blue"]:
+        await create_draft(title=title, medium="Oil on canvas")
+
+    response = await seller_client.get("/me/listings", params={"group": "draft", "query": query})
+
+    assert {work["title"] for work in response.json()["items"]} == expected_titles
+
+
+async def test_query_over_100_characters_returns_422(seller_client):
+    response = await seller_client.get("/me/listings", params={"query": "a" * 101})
+
+    assert response.status_code == 422
+
+
+async def test_open_request_count_covers_unanswered_requests_of_each_work(
+    seller_client, create_work, create_transaction
+):
+    await create_work(title="Not requested")
+    work = await create_work(title="Requested")
+    await create_transaction(TransactionState.DECLINED, work)
+    await create_transaction(TransactionState.REQUESTED, work)
+
+    items = (await seller_client.get("/me/listings")).json()["items"]
+
+    counts = {item["title"]: item["openRequestCount"] for item in items}
+    assert counts == {"Not requested": 0, "Requested": 1}
 
 
 async def test_query_count_does_not_grow_with_list(seller_client, create_work, record_queries):

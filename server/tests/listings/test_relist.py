@@ -45,3 +45,13 @@ async def test_relisted_auction_restarts_from_starting_price(relist_work, create
 @pytest.mark.parametrize("status", sorted(set(WorkStatus) - RELISTABLE_STATUSES))
 async def test_other_status_returns_invalid_state(relist_work, create_work, status):
     assert (await relist_work(await create_work(status=status)))["code"] == "invalidState"
+
+
+async def test_repeated_client_id_creates_one_draft(seller_client, create_work):
+    work = await create_work(status=WorkStatus.WITHDRAWN)
+    path, body = f"/works/{work.id}/relist", {"clientId": "relist-1"}
+    first_response = await seller_client.post(path, json=body)
+
+    response = await seller_client.post(path, json=body)
+
+    assert response.json()["id"] == first_response.json()["id"]

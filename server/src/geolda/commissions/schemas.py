@@ -9,7 +9,7 @@ from geolda.commissions.rules import CommissionAction
 from geolda.media.schemas import MediaPath, StoredImage
 from geolda.models.commission import CommissionState, SubjectType
 from geolda.models.transaction import TransactionState
-from geolda.schemas import ApiModel, MultilineText, Price, SingleLineText
+from geolda.schemas import ApiModel, ClientId, MultilineText, Price, SingleLineText
 from geolda.transactions.rules import PartyRole
 from geolda.users.schemas import UserSummary
 
@@ -25,6 +25,8 @@ def remove_duplicate_paths(paths: list[str]) -> list[str]:
 
 
 class CommissionInput(ApiModel):
+    """A repeated `clientId` returns the commission that it created."""
+
     artist_id: UUID
     subject_type: SubjectType
     description: Annotated[MultilineText, Field(min_length=1, max_length=1000)]
@@ -34,6 +36,7 @@ class CommissionInput(ApiModel):
     size_note: Annotated[SingleLineText, Field(min_length=1, max_length=100)]
     budget: Price
     deadline: Annotated[date, AfterValidator(validate_deadline)]
+    client_id: ClientId | None = None
 
 
 class Quote(ApiModel):

@@ -7,6 +7,7 @@ from geolda.commissions.rules import has_deadline_passed
 from geolda.commissions.schemas import CommissionDetail, CommissionInput, CommissionUpdatedEvent
 from geolda.database import lock_row
 from geolda.errors import ApiError, ErrorCode, NotFoundError
+from geolda.idempotency import reserve_row_id
 from geolda.media.queries import require_owned_media
 from geolda.models.commission import Commission, CommissionState
 from geolda.models.media import MediaPurpose
@@ -68,11 +69,16 @@ async def lock_sent_commission(
 async def create_commission(
     session: AsyncSession, settings: Settings, buyer_id: UUID, commission_input: CommissionInput
 ) -> CommissionDetail:
+    commission_id = await reserve_row_id(session, buyer_id, commission_input.client_id)
+    if await session.get(Commission, commission_id) is not None:
+        return await get_commission_detail(session, settings, buyer_id, commission_id)
+
     await require_reachable_user(session, buyer_id, commission_input.artist_id)
     await require_owned_media(
         session, buyer_id, commission_input.ref_image_paths, MediaPurpose.COMMISSION
     )
-    commission = Commission(buyer_id=buyer_id, **commission_input.model_dump(by_alias=False))
+    values = commission_input.model_dump(by_alias=False, exclude={"client_id"})
+    commission = Commission(id=commission_id, buyer_id=buyer_id, **values)
     session.add(commission)
     await session.flush()
     publish_commission_state(session, commission, buyer_id)

@@ -1,11 +1,9 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from geolda.account_closure.link_tokens import create_link_token
 from geolda.emails.service import queue_email
+from geolda.guardian_consent.links import build_guardian_url
 from geolda.models.user import Language, User
 from geolda.settings import Settings
-
-LINK_TOKEN_AUDIENCE = "guardianConsent"
 
 SUBJECT_BY_LANGUAGE = {
     Language.ENGLISH: "Your consent for “{name}” on Geolda",
@@ -46,12 +44,10 @@ Questions: {contact_email}
 def queue_consent_email(
     session: AsyncSession, settings: Settings, user: User, guardian_email: str
 ) -> None:
-    # The link is the guardian's only access, and they may need it years later.
-    token = create_link_token(settings, LINK_TOKEN_AUDIENCE, user.id, lifetime=None)
     subject = SUBJECT_BY_LANGUAGE[user.language].format(name=user.display_name)
     body = BODY_BY_LANGUAGE[user.language].format(
         name=user.display_name,
-        url=f"{settings.public_url}/guardian-consent?token={token}",
+        url=build_guardian_url(settings, user.id, guardian_email),
         contact_email=settings.contact_email,
     )
     queue_email(session, guardian_email, subject, body)

@@ -9,19 +9,22 @@ from fastapi.responses import HTMLResponse
 from geolda.account_closure.pages import AccountPageRenderer, PageRenderer
 from geolda.dependencies import AppSettings, RequestSession
 from geolda.guardian_consent import service
-from geolda.models.user import User
+from geolda.guardian_consent.links import GuardianLink, find_guardian_link
 
 router = APIRouter(prefix="/guardian-consent", include_in_schema=False)
 
 
 def render_consent_page(
-    renderer: AccountPageRenderer, user: User | None, token: str
+    renderer: AccountPageRenderer, link: GuardianLink | None, token: str
 ) -> HTMLResponse:
-    if user is None:
+    if link is None:
         return renderer.render_page("guardian_consent/invalid_link.html", HTTPStatus.NOT_FOUND)
-    page_name = "granted" if user.guardian_consent else "withdrawn"
+    page_name = "granted" if link.minor.guardian_consent else "withdrawn"
     return renderer.render_page(
-        f"guardian_consent/{page_name}.html", display_name=user.display_name, token=token
+        f"guardian_consent/{page_name}.html",
+        display_name=link.minor.display_name,
+        can_restore=link.can_restore_consent(),
+        token=token,
     )
 
 
@@ -29,8 +32,8 @@ def render_consent_page(
 async def get_consent_page(
     session: RequestSession, settings: AppSettings, renderer: PageRenderer, token: str = ""
 ) -> HTMLResponse:
-    user = await service.find_minor(session, settings, token)
-    return render_consent_page(renderer, user, token)
+    link = await find_guardian_link(session, settings, token)
+    return render_consent_page(renderer, link, token)
 
 
 @router.post("/withdraw")
@@ -40,8 +43,10 @@ async def withdraw_consent(
     renderer: PageRenderer,
     token: Annotated[str, Form()] = "",
 ) -> HTMLResponse:
-    user = await service.set_consent_by_guardian(session, settings, token, has_consent=False)
-    return render_consent_page(renderer, user, token)
+    link = await find_guardian_link(session, settings, token)
+    if link is not None:
+        await service.withdraw_consent(session, link)
+    return render_consent_page(renderer, link, token)
 
 
 @router.post("/restore")
@@ -51,5 +56,7 @@ async def restore_consent(
     renderer: PageRenderer,
     token: Annotated[str, Form()] = "",
 ) -> HTMLResponse:
-    user = await service.set_consent_by_guardian(session, settings, token, has_consent=True)
-    return render_consent_page(renderer, user, token)
+    link = await find_guardian_link(session, settings, token)
+    if link is not None:
+        await service.restore_consent(session, link)
+    return render_consent_page(renderer, link, token)

@@ -1,14 +1,23 @@
+from datetime import timedelta
+
 from fastapi import APIRouter
 
 from geolda.dependencies import AppDatabase, AppSettings, RequestSession
 from geolda.guardian_consent import pages, service
-from geolda.guardian_consent.schemas import GuardianConsentRequest
-from geolda.rate_limits import EMAIL_BY_RECIPIENT, enforce_rate_limit
+from geolda.guardian_consent.schemas import GuardianConsentRequest, GuardianContact
+from geolda.rate_limits import EMAIL_BY_RECIPIENT, RateLimit, enforce_rate_limit
 from geolda.users.authentication import SignedInViewer
 from geolda.users.schemas import CurrentUser
 
+CONSENT_BY_USER = RateLimit("consentByUser", 5, timedelta(hours=1))
+
 router = APIRouter(tags=["guardianConsent"])
 router.include_router(pages.router)
+
+
+@router.get("/me/guardian-consent")
+async def get_guardian_contact(session: RequestSession, viewer: SignedInViewer) -> GuardianContact:
+    return await service.get_guardian_contact(session, viewer.id)
 
 
 @router.put("/me/guardian-consent")
@@ -19,5 +28,6 @@ async def add_guardian_consent(
     viewer: SignedInViewer,
     body: GuardianConsentRequest,
 ) -> CurrentUser:
+    await enforce_rate_limit(database, CONSENT_BY_USER, viewer.id)
     await enforce_rate_limit(database, EMAIL_BY_RECIPIENT, body.guardian_email)
     return await service.add_consent(session, settings, viewer.id, body.guardian_email)

@@ -1,13 +1,14 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from geolda.listings.schemas import ListingCounts, ListingGroup
+from geolda.listings.schemas import ListingCounts, ListingGroup, ListingSummary
+from geolda.models.transaction import Transaction, TransactionState
 from geolda.models.work import Work, WorkStatus
 from geolda.pagination import Page, PagedQuery
 from geolda.works.queries import SELECT_WORK_SUMMARIES
-from geolda.works.schemas import WorkSummary
+from geolda.works.text_search import build_pattern_condition, build_text_parameters
 
 STATUSES_BY_GROUP = {
     ListingGroup.DRAFT: [WorkStatus.DRAFT],
@@ -17,11 +18,18 @@ STATUSES_BY_GROUP = {
 }
 
 IS_SELLER_WORK = Work.seller_id == bindparam("seller_id")
+HAS_MATCHING_TITLE = build_pattern_condition(func.lower(func.normalize(Work.title, text("NFKC"))))
+OPEN_REQUEST_COUNT = select(func.count()).where(
+    Transaction.work_id == Work.id, Transaction.state == TransactionState.REQUESTED
+)
 
-LISTINGS = PagedQuery(
-    Page[WorkSummary],
-    SELECT_WORK_SUMMARIES.where(IS_SELLER_WORK, Work.status.in_(bindparam("statuses"))),
-    [func.coalesce(Work.published_at, Work.created_at), Work.id],
+SELECT_LISTINGS = SELECT_WORK_SUMMARIES.add_columns(
+    OPEN_REQUEST_COUNT.label("open_request_count")
+).where(IS_SELLER_WORK, Work.status.in_(bindparam("statuses")))
+LISTING_SORT_KEY = (func.coalesce(Work.published_at, Work.created_at), Work.id)
+LISTINGS = PagedQuery(Page[ListingSummary], SELECT_LISTINGS, LISTING_SORT_KEY)
+MATCHING_LISTINGS = PagedQuery(
+    Page[ListingSummary], SELECT_LISTINGS.where(HAS_MATCHING_TITLE), LISTING_SORT_KEY
 )
 
 SELECT_LISTING_COUNTS = select(
@@ -33,10 +41,17 @@ SELECT_LISTING_COUNTS = select(
 
 
 async def list_listings(
-    session: AsyncSession, seller_id: UUID, group: ListingGroup, cursor: str | None
-) -> Page[WorkSummary]:
-    statuses = STATUSES_BY_GROUP[group]
-    return await LISTINGS.fetch_page(session, cursor, seller_id=seller_id, statuses=statuses)
+    session: AsyncSession,
+    seller_id: UUID,
+    group: ListingGroup,
+    query: str | None,
+    cursor: str | None,
+) -> Page[ListingSummary]:
+    parameters = {"seller_id": seller_id, "statuses": STATUSES_BY_GROUP[group]}
+    if not query:
+        return await LISTINGS.fetch_page(session, cursor, **parameters)
+    text_parameters = build_text_parameters(query)
+    return await MATCHING_LISTINGS.fetch_page(session, cursor, **parameters, **text_parameters)
 
 
 async def count_listings(session: AsyncSession, seller_id: UUID) -> ListingCounts:

@@ -4,10 +4,17 @@ from fastapi import APIRouter
 
 from geolda.dependencies import RequestSession
 from geolda.listings import queries, service
-from geolda.listings.schemas import ListingCounts, ListingGroup, WorkCreate, WorkUpdate
+from geolda.listings.schemas import (
+    ListingCounts,
+    ListingGroup,
+    ListingSummary,
+    RelistRequest,
+    WorkCreate,
+    WorkUpdate,
+)
 from geolda.pagination import Cursor, Page
 from geolda.users.authentication import ActiveViewer, SignedInViewer
-from geolda.works.schemas import WorkDetail, WorkSummary
+from geolda.works.schemas import SearchQuery, WorkDetail
 
 router = APIRouter(tags=["listings"])
 
@@ -42,8 +49,10 @@ async def withdraw_work(session: RequestSession, viewer: ActiveViewer, id: UUID)
 
 
 @router.post("/works/{id}/relist", status_code=201)
-async def relist_work(session: RequestSession, viewer: ActiveViewer, id: UUID) -> WorkDetail:
-    return await service.relist_work(session, viewer.id, id)
+async def relist_work(
+    session: RequestSession, viewer: ActiveViewer, id: UUID, body: RelistRequest | None = None
+) -> WorkDetail:
+    return await service.relist_work(session, viewer.id, id, body.client_id if body else None)
 
 
 @router.get("/me/listings")
@@ -51,9 +60,11 @@ async def list_my_listings(
     session: RequestSession,
     viewer: SignedInViewer,
     group: ListingGroup = ListingGroup.ACTIVE,
+    query: SearchQuery | None = None,
     cursor: Cursor | None = None,
-) -> Page[WorkSummary]:
-    return await queries.list_listings(session, viewer.id, group, cursor)
+) -> Page[ListingSummary]:
+    """The viewer's works in `group` whose title contains every word of `query`, newest first."""
+    return await queries.list_listings(session, viewer.id, group, query, cursor)
 
 
 @router.get("/me/listing-counts")

@@ -6,7 +6,15 @@ from pydantic import AfterValidator, Field
 from geolda.media.schemas import MediaPath
 from geolda.models.region import Region
 from geolda.models.work import Category, SaleType
-from geolda.schemas import ApiModel, MultilineText, Price, SingleLineText, reject_future_year
+from geolda.schemas import (
+    ApiModel,
+    ClientId,
+    MultilineText,
+    Price,
+    SingleLineText,
+    reject_future_year,
+)
+from geolda.works.schemas import WorkSummary
 
 
 def reject_duplicate_paths(paths: list[str]) -> list[str]:
@@ -41,9 +49,10 @@ class OptionalWorkFields(ApiModel):
 
 
 class WorkCreate(OptionalWorkFields):
-    """A draft needs only a title."""
+    """A draft needs only a title. A repeated `clientId` updates the work that it created."""
 
     title: Title
+    client_id: ClientId | None = None
 
 
 class WorkUpdate(OptionalWorkFields):
@@ -52,11 +61,23 @@ class WorkUpdate(OptionalWorkFields):
     title: Title | None = None
 
 
+class RelistRequest(ApiModel):
+    """A repeated `clientId` returns the work that it created."""
+
+    client_id: ClientId
+
+
 class ListingGroup(StrEnum):
     DRAFT = "draft"
     ACTIVE = "active"
     SOLD = "sold"
     ENDED = "ended"
+
+
+class ListingSummary(WorkSummary):
+    """A work as its seller sees it, with the number of requests that await their answer."""
+
+    open_request_count: int
 
 
 class ListingCounts(ApiModel):

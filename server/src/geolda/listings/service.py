@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from geolda.clock import get_current_time
 from geolda.database import lock_row
 from geolda.errors import ApiError, ErrorCode, InvalidFieldsError
+from geolda.idempotency import reserve_row_id
 from geolda.listings import validation
 from geolda.listings.schemas import WorkCreate, WorkUpdate
 from geolda.media.queries import require_owned_media
@@ -55,7 +56,11 @@ async def save_work(session: AsyncSession, work: Work) -> WorkDetail:
 
 
 async def create_draft(session: AsyncSession, seller_id: UUID, fields: WorkCreate) -> WorkDetail:
-    work = Work(seller_id=seller_id, **fields.model_dump(by_alias=False))
+    work_id = await reserve_row_id(session, seller_id, fields.client_id)
+    values = fields.model_dump(by_alias=False, exclude={"client_id"})
+    if await session.get(Work, work_id) is not None:
+        return await update_work(session, seller_id, work_id, WorkUpdate(**values))
+    work = Work(id=work_id, seller_id=seller_id, **values)
     await attach_images(session, work)
     return await save_work(session, work)
 
@@ -125,9 +130,16 @@ async def withdraw_work(session: AsyncSession, seller_id: UUID, work_id: UUID) -
     return await save_work(session, work)
 
 
-async def relist_work(session: AsyncSession, seller_id: UUID, work_id: UUID) -> WorkDetail:
+async def relist_work(
+    session: AsyncSession, seller_id: UUID, work_id: UUID, client_id: str | None
+) -> WorkDetail:
+    draft_id = await reserve_row_id(session, seller_id, client_id)
+    if await session.get(Work, draft_id) is not None:
+        return await get_work_detail(session, draft_id, seller_id)
+
     source = await lock_own_work(session, seller_id, work_id)
     if not rules.can_relist_work(source):
         raise validation.create_state_error(source)
-    values = {field_name: getattr(source, field_name) for field_name in WorkCreate.model_fields}
-    return await save_work(session, Work(seller_id=seller_id, colors=source.colors, **values))
+    values = {field_name: getattr(source, field_name) for field_name in WorkUpdate.model_fields}
+    draft = Work(id=draft_id, seller_id=seller_id, colors=source.colors, **values)
+    return await save_work(session, draft)
