@@ -12,6 +12,7 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { Screen } from './components/layout/Screen';
 import { fontFamilies } from './constants/theme';
 import { ConfirmationProvider } from './context/ConfirmationContext';
+import { ModalStackProvider } from './context/ModalStackContext';
 import { PreferencesProvider } from './context/PreferencesContext';
 import { ServicesContext, useDevice } from './context/ServicesContext';
 import { SnackbarProvider } from './context/SnackbarContext';
@@ -47,9 +48,11 @@ function AppContent(): ReactElement {
   }
   return (
     <ErrorBoundary onError={handleCrash}>
-      <ConfirmationProvider>
-        <AppNavigation linking={linking} />
-      </ConfirmationProvider>
+      <ModalStackProvider>
+        <ConfirmationProvider>
+          <AppNavigation linking={linking} />
+        </ConfirmationProvider>
+      </ModalStackProvider>
     </ErrorBoundary>
   );
 }

@@ -24,6 +24,8 @@ export const browserDevice: DeviceServices = {
   requestPhotoPermission: async () => localStorage.getItem('photoPermission') !== 'denied',
   openSettings: async () => window.alert('On a phone, this opens the system settings.'),
   shareLink: async (_title, url) => void window.open(url),
+  // react-native-web has no AccessibilityInfo.sendAccessibilityEvent.
+  moveAccessibilityFocus: () => {},
   Pager: BrowserPager,
   DatePicker: BrowserDatePicker,
 };

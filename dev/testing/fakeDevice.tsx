@@ -28,6 +28,7 @@ export function createFakeDevice(initialCredentials: Credentials | null): Device
     requestPhotoPermission: jest.fn(async () => true),
     openSettings: jest.fn(async () => {}),
     shareLink: jest.fn(async () => {}),
+    moveAccessibilityFocus: jest.fn(),
     Pager: (props) => <View testID="pager" {...props} />,
     DatePicker: (props) => <View testID="date-picker" {...props} />,
   };

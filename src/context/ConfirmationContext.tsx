@@ -7,9 +7,10 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
+import { useModalFocus } from './ModalStackContext';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { radii, spacing } from '../constants/theme';
@@ -30,6 +31,7 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactElem
   // The request outlives `isVisible`, so the text stays during the closing animation.
   const [request, setRequest] = useState<ConfirmationRequest | null>(null);
   const [isVisible, setIsVisible] = useState(false);
+  const { focusTargetRef } = useModalFocus(isVisible);
 
   const requestConfirmation = useCallback((newRequest: ConfirmationRequest) => {
     Keyboard.dismiss();
@@ -49,9 +51,9 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactElem
             aria-label={request.title}
             contentContainerStyle={styles.content}
           >
-            <AppText variant="heading" role="heading">
-              {request.title}
-            </AppText>
+            <View ref={focusTargetRef} accessible role="heading">
+              <AppText variant="heading">{request.title}</AppText>
+            </View>
             <AppText color="onSurfaceVariant" style={styles.message}>
               {request.message}
             </AppText>

@@ -6,6 +6,7 @@ import { Portal } from 'react-native-paper';
 import { RootStack } from './RootStack';
 import type { RootStackParams } from './types';
 import { createNavigationTheme } from '../constants/libraryThemes';
+import { ModalBackground } from '../context/ModalStackContext';
 import { useTheme } from '../context/ThemeContext';
 import { SendQueueProvider } from '../features/chat/SendQueueProvider';
 import { useLanguageSync } from '../features/notifications/useLanguageSync';
@@ -34,7 +35,9 @@ export function AppNavigation({
       <BackgroundTasks />
       <NavigationContainer theme={navigationTheme} linking={linking} onReady={SplashScreen.hide}>
         <Portal.Host>
-          <RootStack />
+          <ModalBackground>
+            <RootStack />
+          </ModalBackground>
         </Portal.Host>
       </NavigationContainer>
     </SendQueueProvider>

@@ -7,19 +7,19 @@ import {
   useEffect,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { Modal, Portal } from 'react-native-paper';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardSafeView } from './KeyboardSafeView';
+import { useSheetSlide } from './useSheetSlide';
 import { radii, spacing } from '../../constants/theme';
+import { useModalFocus } from '../../context/ModalStackContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
-
-const SLIDE_DISTANCE = 80;
-const SLIDE_DURATION_MS = 220;
 
 export interface BottomSheetProps extends PropsWithChildren {
   isVisible: boolean;
@@ -45,15 +45,37 @@ export function BottomSheet({
   // A Portal renders outside the screen, so the screen's navigation contexts are passed on.
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
-  const offset = useSharedValue(SLIDE_DISTANCE);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const { slideStyle, dragGesture } = useSheetSlide(isOpen, onClose);
+  const { isCovered, focusTargetRef } = useModalFocus(isOpen);
 
   useEffect(() => {
     if (isOpen) {
       Keyboard.dismiss();
     }
-    offset.set(withTiming(isOpen ? 0 : SLIDE_DISTANCE, { duration: SLIDE_DURATION_MS }));
-  }, [isOpen, offset]);
+  }, [isOpen]);
+
+  const handle = <View style={styles.handle} />;
+  const header =
+    title === undefined ? (
+      <Pressable
+        ref={focusTargetRef}
+        role="button"
+        aria-label={t('common.close')}
+        onPress={() => onClose()}
+      >
+        {handle}
+      </Pressable>
+    ) : (
+      <>
+        {handle}
+        <View style={styles.header}>
+          <View ref={focusTargetRef} accessible role="heading" style={styles.title}>
+            <AppText variant="heading">{title}</AppText>
+          </View>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+      </>
+    );
 
   return (
     <Portal>
@@ -68,6 +90,7 @@ export function BottomSheet({
             <Animated.View
               role="dialog"
               aria-label={title}
+              aria-hidden={isCovered}
               style={[
                 styles.sheet,
                 { maxHeight, paddingBottom: insets.bottom + spacing.md },
@@ -75,15 +98,9 @@ export function BottomSheet({
               ]}
             >
               <KeyboardSafeView style={styles.body}>
-                <View style={styles.handle} />
-                {title !== undefined && (
-                  <View style={styles.header}>
-                    <AppText variant="heading" role="heading" style={styles.title}>
-                      {title}
-                    </AppText>
-                    <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-                  </View>
-                )}
+                <GestureDetector gesture={dragGesture}>
+                  <View collapsable={false}>{header}</View>
+                </GestureDetector>
                 <ScrollView
                   keyboardShouldPersistTaps="handled"
                   contentContainerStyle={styles.content}

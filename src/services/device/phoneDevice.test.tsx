@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform, Share, Text } from 'react-native';
+import { AccessibilityInfo, Platform, Share, Text, View } from 'react-native';
 
 import { createPhoneDevice } from './phoneDevice';
 
@@ -13,7 +13,8 @@ jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: async () => ({ granted: true }),
 }));
 
-const { Pager, DatePicker, requestPhotoPermission, shareLink } = createPhoneDevice();
+const { Pager, DatePicker, moveAccessibilityFocus, requestPhotoPermission, shareLink } =
+  createPhoneDevice();
 
 test.each([
   ['camera', false],
@@ -29,6 +30,14 @@ test('shares the URL in the field that the platform reads', async () => {
 
   const [content] = share.mock.lastCall;
   expect(Platform.OS === 'ios' ? content.url : content.message).toContain('/share/works/1');
+});
+
+test('moving the accessibility focus sends a focus event to the view', () => {
+  render(<View accessible />);
+
+  moveAccessibilityFocus(screen.UNSAFE_getByType(View).instance);
+
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(expect.any(View), 'focus');
 });
 
 test('Pager reports the selected index', () => {

@@ -1,5 +1,5 @@
 import * as ImagePicker from 'expo-image-picker';
-import { Linking, Platform, Share } from 'react-native';
+import { AccessibilityInfo, Linking, Platform, Share } from 'react-native';
 
 import { expoFileAccess } from './expoFileAccess';
 import { expoPushService } from './expoPushService';
@@ -33,6 +33,7 @@ export function createPhoneDevice(): DeviceServices {
     requestPhotoPermission,
     openSettings: () => Linking.openSettings(),
     shareLink,
+    moveAccessibilityFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     Pager: NativePager,
     DatePicker: NativeDatePicker,
   };

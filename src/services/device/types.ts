@@ -1,5 +1,6 @@
 /** Everything that needs the phone. Each entry point passes its own implementation to the app. */
 import type { ComponentType, ReactElement } from 'react';
+import type { View } from 'react-native';
 
 export interface Credentials {
   userId: string;
@@ -72,6 +73,7 @@ export interface DeviceServices {
   requestPhotoPermission(source: PhotoSource): Promise<boolean>;
   openSettings(): Promise<void>;
   shareLink(title: string, url: string): Promise<void>;
+  moveAccessibilityFocus(view: View): void;
   Pager: ComponentType<PagerProps>;
   /** Inline on iOS; on Android a system dialog that is open while this is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
