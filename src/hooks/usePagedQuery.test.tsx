@@ -1,8 +1,33 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { createArtist, serveArtist } from '../../dev/testing/artistFixtures';
 import { fakeServer } from '../../dev/testing/fakeServer';
 import { createPage, createWork } from '../../dev/testing/fixtures';
+import { pressButton } from '../../dev/testing/pressButton';
 import { renderApp } from '../../dev/testing/renderApp';
+
+const RANKING_ROUTE = 'GET /artists/popular';
+
+/** Serves Ink Room on the first page and Sea Studio on the second. */
+function serveRanking({ isFollowing = false } = {}) {
+  fakeServer.setRoute(RANKING_ROUTE, ({ query }) =>
+    query.cursor
+      ? createPage([createArtist({ isFollowing })])
+      : createPage([createArtist({ id: 'artist-2', displayName: 'Ink Room' })], 'page-2'),
+  );
+}
+
+async function loadSecondPage() {
+  serveRanking();
+  serveArtist();
+  await renderApp('popular-artists');
+  fireEvent(await screen.findByText('Ink Room'), 'endReached');
+  await screen.findByText('Sea Studio');
+}
+
+function expireCache() {
+  jest.setSystemTime(Date.now() + 60_000);
+}
 
 test('an item that is in two pages is listed once', async () => {
   const secondPage = createPage([createWork(), createWork({ id: 'work-2', title: 'Moon Jar' })]);
@@ -15,4 +40,53 @@ test('an item that is in two pages is listed once', async () => {
 
   await screen.findByText('Moon Jar');
   expect(screen.getAllByText('Surf at Hyeopjae')).toHaveLength(1);
+});
+
+test('returning to a stale list with one page refetches it', async () => {
+  fakeServer.setRoute(RANKING_ROUTE, () => createPage([createArtist()]));
+  await renderApp('popular-artists');
+  await userEvent.press(await screen.findByText('Sea Studio'));
+  serveRanking();
+  expireCache();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Ink Room')).toBeOnTheScreen();
+});
+
+test('returning to a stale list with two pages sends no request', async () => {
+  await loadSecondPage();
+  await userEvent.press(screen.getByText('Sea Studio'));
+  const requestCount = fakeServer.getRequests(RANKING_ROUTE).length;
+  expireCache();
+
+  await pressButton('Back');
+
+  await screen.findByText('Ink Room');
+  expect(fakeServer.getRequests(RANKING_ROUTE)).toHaveLength(requestCount);
+});
+
+test('returning after a mutation shows the change on the second page', async () => {
+  fakeServer.setRoute('PUT /artists/artist-1/follow', () => serveRanking({ isFollowing: true }));
+  await loadSecondPage();
+  await userEvent.press(screen.getByText('Sea Studio'));
+  await pressButton('Follow Sea Studio');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: /^Following Sea Studio/ })).toBeOnTheScreen();
+});
+
+test('a reopened list starts with only its first page', async () => {
+  await loadSecondPage();
+  await pressButton('Back');
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Number 1', { includeHiddenElements: true })).toBeNull(),
+  );
+  fakeServer.suspendRoutes();
+
+  await pressButton('See all: Popular artists');
+
+  await screen.findByLabelText('Number 1');
+  expect(screen.queryByLabelText('Number 2')).toBeNull();
 });

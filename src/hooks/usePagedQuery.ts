@@ -1,10 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   type InfiniteData,
+  type QueryClient,
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useQueryClient,
 } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 export interface Page<Item> {
   items: Item[];
@@ -32,22 +35,46 @@ function flattenPages<Item extends { id: string }>(data: InfiniteData<Page<Item>
   return [...new Map(items.map((item) => [item.id, item])).values()];
 }
 
-/** Loads a keyset-paged list while its screen is focused. */
+/** Keeps only the first page, so that reopening a long list costs one request. */
+function discardLaterPages(queryClient: QueryClient, queryKey: QueryKey): void {
+  queryClient.setQueryData<InfiniteData<unknown>>(
+    queryKey,
+    (data) => data && { pages: data.pages.slice(0, 1), pageParams: [null] },
+  );
+  // setQueryData marks the query as fresh.
+  void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
+}
+
+/**
+ * Loads a keyset-paged list while its screen is focused. A refetch requests every loaded page in
+ * sequence, so a return to a list that is past its first page refetches only after an invalidation.
+ */
 export function usePagedQuery<Item extends { id: string }>({
   queryKey,
   fetchPage,
   ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
+  const queryClient = useQueryClient();
   const isFocused = useIsFocused();
+  const isPastFirstPage = useRef(false);
+  const pagedQueryKey = getPagedQueryKey(queryKey);
+
+  // Not on a change of `queryKey`: another screen may be scrolled into the previous key's pages.
+  const handleUnmount = useEffectEvent(() => discardLaterPages(queryClient, pagedQueryKey));
+  useEffect(() => () => handleUnmount(), []);
+
   return useInfiniteQuery({
     ...options,
-    queryKey: getPagedQueryKey(queryKey),
-    queryFn: async ({ pageParam, signal }) =>
-      (await fetchPage(pageParam ?? undefined, signal)).data,
+    queryKey: pagedQueryKey,
+    queryFn: async ({ pageParam, signal }) => {
+      isPastFirstPage.current = pageParam !== null;
+      return (await fetchPage(pageParam ?? undefined, signal)).data;
+    },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,
     subscribed: isFocused,
+    refetchOnMount: ({ state }) => state.isInvalidated || !isPastFirstPage.current,
   });
 }
 

@@ -51,13 +51,3 @@ export function cacheMessage(
     (conversation) => conversation && { ...conversation, id: message.conversationId },
   );
 }
-
-/** Keeps only the newest page, so that reopening a long chat costs one request. */
-export function discardOlderPages(queryClient: QueryClient, conversationId: string): void {
-  const queryKey = getMessagesKey(conversationId);
-  queryClient.setQueryData<MessagePages>(
-    queryKey,
-    (data) => data && { pages: data.pages.slice(0, 1), pageParams: [null] },
-  );
-  void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
-}

@@ -2,8 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
-import { discardOlderPages } from './messageCache';
-import { useServices } from '../../context/ServicesContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { type PagedQuery, usePagedQuery } from '../../hooks/usePagedQuery';
 import { isTransientError } from '../../services/api/errors';
@@ -17,9 +15,7 @@ const MARK_READ_RETRY_COUNT = 3;
 
 /** The stored messages, newest first. */
 export function useMessages(conversationId: string | null | undefined): PagedQuery<MessageItem> {
-  const { queryClient } = useServices();
   const id = conversationId ?? '';
-  useEffect(() => () => discardOlderPages(queryClient, id), [queryClient, id]);
   return usePagedQuery({
     queryKey: listMessagesQueryKey({ path: { id } }),
     fetchPage: (cursor, signal) => listMessages({ path: { id }, query: { cursor }, signal }),
