@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -13,9 +13,10 @@ interface ChipProps {
   icon?: IconName;
   /** When defined, the chip is one option of a radio group. */
   isSelected?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactElement {
+export function Chip({ label, onPress, icon, isSelected, style }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'onSurface';
   return (
@@ -24,7 +25,7 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactElem
       aria-checked={isSelected}
       hitSlop={spacing.xs}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <AppText variant="secondary" weight="semiBold" color={color}>

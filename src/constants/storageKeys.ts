@@ -13,3 +13,8 @@ export const storageKeys = {
 export function getSendQueueKey(userId: string): string {
   return `${ACCOUNT_KEY_PREFIX}sendQueue.${userId}`;
 }
+
+/** `workId` is undefined for a work that has not been saved yet. */
+export function getListingBackupKey(workId: string | undefined): string {
+  return `${ACCOUNT_KEY_PREFIX}listingBackup.${workId ?? 'new'}`;
+}

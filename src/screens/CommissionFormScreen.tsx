@@ -5,8 +5,8 @@ import { Screen } from '../components/layout/Screen';
 import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { AuthGuard } from '../components/states/AuthGuard';
 import { QueryView } from '../components/states/QueryView';
-import { RowListSkeleton } from '../components/states/Skeleton';
 import { CommissionForm } from '../features/commissions/CommissionForm';
+import { CommissionFormSkeleton } from '../features/commissions/CommissionFormSkeleton';
 import { useScreenQuery } from '../hooks/useScreenQuery';
 import type { ScreenProps } from '../navigation/types';
 import { getArtistOptions } from '../services/api/generated/@tanstack/react-query.gen';
@@ -22,7 +22,7 @@ export function CommissionFormScreen({ route }: ScreenProps<'CommissionForm'>): 
       <AuthGuard icon="brush-outline" title={t('commissions.form.guestTitle')}>
         <QueryView
           query={query}
-          skeleton={<RowListSkeleton />}
+          skeleton={<CommissionFormSkeleton />}
           notFoundTitle={t('commissions.form.notFoundTitle')}
         >
           {(artist) => <CommissionForm artist={artist} />}

@@ -7,8 +7,9 @@ import { Screen } from '../components/layout/Screen';
 import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { ScrollContent } from '../components/layout/ScrollContent';
 import { AuthGuard } from '../components/states/AuthGuard';
+import { ListGroupSkeleton } from '../components/states/ListGroupSkeleton';
 import { QueryView } from '../components/states/QueryView';
-import { RowListSkeleton } from '../components/states/Skeleton';
+import { PUSH_CATEGORIES } from '../features/notifications/pushCategories';
 import { PushCategorySwitches } from '../features/notifications/PushCategorySwitches';
 import { PushPermissionNotice } from '../features/notifications/PushPermissionNotice';
 import { useScreenQuery } from '../hooks/useScreenQuery';
@@ -19,7 +20,7 @@ function NotificationSettingsContent(): ReactElement {
   return (
     <QueryView
       query={useScreenQuery(getNotificationSettingsOptions())}
-      skeleton={<RowListSkeleton />}
+      skeleton={<ListGroupSkeleton rowCounts={[PUSH_CATEGORIES.length]} hasSwitches />}
     >
       {(settings) => (
         <ScrollContent>

@@ -49,12 +49,14 @@ export function SkeletonBlock({
   return <View style={[useStyles().block, { width, height, borderRadius: radius }]} />;
 }
 
-export function SkeletonLines(): ReactElement {
+const LINE_WIDTHS = ['78%', '54%', '34%'] as const;
+
+export function SkeletonLines({ lineCount = 3 }: { lineCount?: 2 | 3 }): ReactElement {
   return (
     <View style={useStyles().lines}>
-      <SkeletonBlock width="78%" />
-      <SkeletonBlock width="54%" />
-      <SkeletonBlock width="34%" />
+      {LINE_WIDTHS.slice(0, lineCount).map((width) => (
+        <SkeletonBlock key={width} width={width} />
+      ))}
     </View>
   );
 }

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ArtistRow } from './ArtistRow';
 import { FollowButton } from './FollowButton';
-import { LatestWorkRow } from './LatestWorkRow';
+import { LATEST_WORK_IMAGE_SIZE, LatestWorkRow } from './LatestWorkRow';
 import { useFollowedArtists } from './useArtistLists';
 import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
-import { RowListSkeleton } from '../../components/states/Skeleton';
-import { spacing } from '../../constants/theme';
+import { SkeletonBlock, SkeletonGroup, SkeletonLines } from '../../components/states/Skeleton';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { ArtistWithLatestWork } from '../../services/api/generated';
 
@@ -33,6 +33,31 @@ function FollowedArtistCard({ artist }: { artist: ArtistWithLatestWork }): React
   );
 }
 
+function FollowedArtistsSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      {Array.from({ length: 3 }, (_, index) => (
+        <Card key={index} style={styles.card}>
+          <View style={[styles.section, styles.skeletonRow]}>
+            <SkeletonBlock
+              width={TOUCH_TARGET_SIZE}
+              height={TOUCH_TARGET_SIZE}
+              radius={radii.circle}
+            />
+            <SkeletonLines lineCount={2} />
+            <SkeletonBlock width={84} height={36} radius={radii.card} />
+          </View>
+          <Divider />
+          <View style={[styles.section, styles.skeletonRow]}>
+            <SkeletonBlock width={LATEST_WORK_IMAGE_SIZE} height={LATEST_WORK_IMAGE_SIZE} />
+            <SkeletonLines />
+          </View>
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 export function FollowedArtistList(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -42,7 +67,7 @@ export function FollowedArtistList(): ReactElement {
       keyExtractor={(artist) => artist.id}
       renderItem={({ item }) => <FollowedArtistCard artist={item} />}
       horizontalInset={spacing.lg}
-      skeleton={<RowListSkeleton leading="avatar" />}
+      skeleton={<FollowedArtistsSkeleton />}
       errorTitle={t('artists.following.errorTitle')}
       emptyState={{
         icon: 'people-outline',
@@ -60,4 +85,6 @@ export function FollowedArtistList(): ReactElement {
 const styles = StyleSheet.create({
   card: { marginTop: spacing.md },
   section: { padding: spacing.md },
+  skeleton: { paddingHorizontal: spacing.lg },
+  skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

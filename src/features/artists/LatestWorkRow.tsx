@@ -13,6 +13,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { WorkSummary } from '../../services/api/generated';
 import { formatPrice } from '../../utils/format';
 
+export const LATEST_WORK_IMAGE_SIZE = 84;
+
 export function LatestWorkRow({ work }: { work: WorkSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -22,7 +24,7 @@ export function LatestWorkRow({ work }: { work: WorkSummary }): ReactElement {
       onPress={() => navigation.push('WorkDetail', { workId: work.id })}
       style={styles.row}
     >
-      <Thumbnail image={work.cover} size={84} />
+      <Thumbnail image={work.cover} size={LATEST_WORK_IMAGE_SIZE} />
       <View style={styles.text}>
         <AppText variant="caption" color="onSurfaceVariant">
           {t('artists.following.latestWork')}

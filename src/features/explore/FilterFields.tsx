@@ -79,6 +79,7 @@ export function SizeField({
             label={t(`explore.sizes.${size}`)}
             isSelected={size === field.value}
             onPress={() => field.onChange(size === field.value ? null : size)}
+            style={styles.preset}
           />
         ))}
       </View>
@@ -137,6 +138,7 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   rangeDash: { marginTop: spacing.md },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  preset: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
   wallButton: { alignSelf: 'flex-start', marginBottom: -spacing.md },
   wallFields: { marginTop: spacing.sm },
   swatches: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, marginHorizontal: -spacing.sm },

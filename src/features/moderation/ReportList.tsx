@@ -12,7 +12,7 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { listReports, type ReportListType } from '../../services/api/generated';
 import { listReportsQueryKey } from '../../services/api/generated/@tanstack/react-query.gen';
 
-function ReportListSkeleton(): ReactElement {
+export function ReportListSkeleton(): ReactElement {
   return (
     <SkeletonGroup style={styles.skeleton}>
       {Array.from({ length: 3 }, (_, index) => (

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { getNotificationText, ICON_BY_TYPE } from './notificationDisplay';
 import { useNotifications, useOpenNotification } from './useNotifications';
 import { AppText } from '../../components/AppText';
-import { Divider } from '../../components/Card';
 import { IconCircle } from '../../components/Icon';
 import { PagedList } from '../../components/PagedList';
 import { Thumbnail } from '../../components/RemoteImage';
@@ -52,7 +51,6 @@ export function NotificationList(): ReactElement {
       query={useNotifications()}
       keyExtractor={(notification) => notification.id}
       renderItem={({ item }) => <NotificationRow notification={item} />}
-      ItemSeparatorComponent={Divider}
       skeleton={<RowListSkeleton leading="avatar" />}
       errorTitle={t('notifications.errorTitle')}
       emptyState={{
@@ -75,7 +73,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderColor: colors.outlineVariant,
   },
-  unread: { backgroundColor: colors.primaryTint },
+  unread: { borderColor: colors.primaryOutline, backgroundColor: colors.primaryTint },
   text: { flex: 1, gap: 2 },
 }));
