@@ -6,6 +6,14 @@ import axios, { type AxiosInstance } from 'axios';
 import logins from '../../dev/logins.json';
 import type { AuthResult, SignUpRequest, WorkDetail } from '../../src/services/api/generated';
 
+/** Opens a connection per request, because uvicorn may close an idle one just as it is reused. */
+export function createHttpClient(
+  apiUrl: string,
+  headers: Record<string, string> = {},
+): AxiosInstance {
+  return axios.create({ baseURL: apiUrl, headers: { ...headers, Connection: 'close' } });
+}
+
 /** A signed-in account that arranges a test's data through the real API. */
 export class ApiUser {
   readonly id: string;
@@ -18,10 +26,7 @@ export class ApiUser {
     this.id = user.id;
     this.email = user.email;
     this.refreshToken = refreshToken;
-    this.http = axios.create({
-      baseURL: apiUrl,
-      headers: { Authorization: `Bearer ${accessToken}`, Connection: 'close' },
-    });
+    this.http = createHttpClient(apiUrl, { Authorization: `Bearer ${accessToken}` });
   }
 
   static async signUp(
@@ -37,14 +42,12 @@ export class ApiUser {
       language: 'en',
       ...overrides,
     };
-    return new ApiUser(apiUrl, (await axios.post(`${apiUrl}/auth/signup`, body)).data);
+    return new ApiUser(apiUrl, (await createHttpClient(apiUrl).post('/auth/signup', body)).data);
   }
 
   static async signIn(apiUrl: string, email: string): Promise<ApiUser> {
-    return new ApiUser(
-      apiUrl,
-      (await axios.post(`${apiUrl}/auth/login`, { email, password: logins.password })).data,
-    );
+    const body = { email, password: logins.password };
+    return new ApiUser(apiUrl, (await createHttpClient(apiUrl).post('/auth/login', body)).data);
   }
 
   async uploadArtwork(fileName: string, purpose = 'work'): Promise<string> {
