@@ -105,6 +105,25 @@ async def test_mark_all_read_clears_unread_count(buyer_client, notify_buyer):
     assert (await buyer_client.get("/me/badges")).json()["unreadNotificationCount"] == 0
 
 
+async def test_mark_all_read_leaves_later_notification_unread(buyer_client, notify_buyer):
+    await notify_buyer()
+    await buyer_client.post("/notifications/read")
+
+    await notify_buyer()
+
+    assert [item["isRead"] for item in await list_notifications(buyer_client)] == [False, True]
+
+
+async def test_mark_all_read_by_other_user_leaves_notification_unread(
+    buyer_client, seller_client, notify_buyer
+):
+    await notify_buyer()
+
+    await seller_client.post("/notifications/read")
+
+    assert [item["isRead"] for item in await list_notifications(buyer_client)] == [False]
+
+
 async def test_committed_notification_publishes_badge_update(
     database, buyer, fetch_published_events
 ):

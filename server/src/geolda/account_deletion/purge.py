@@ -127,6 +127,7 @@ def clear_profile(user: User) -> None:
     user.is_artist = False
     user.role = UserRole.MEMBER
     user.disabled_push_categories = []
+    user.notifications_read_at = None
     user.birth_year = None
     user.guardian_consent = False
     user.guardian_email = None

@@ -1,3 +1,4 @@
+from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, ScalarSelect, Uuid, bindparam, func, select
@@ -18,6 +19,13 @@ from geolda.users.queries import select_user_summary
 from geolda.works.queries import IS_WORK_PUBLIC, select_work_reference
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+
+VIEWER_READ_AT = (
+    select(func.coalesce(User.notifications_read_at, datetime.fromtimestamp(0, UTC)))
+    .where(User.id == VIEWER_ID)
+    .scalar_subquery()
+)
+IS_UNREAD = Notification.read_at.is_(None) & (Notification.created_at > VIEWER_READ_AT)
 
 
 def select_count(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
@@ -48,7 +56,7 @@ NOTIFICATIONS = PagedQuery(
         Notification.transaction_id,
         Notification.commission_id,
         Notification.amount,
-        Notification.read_at.is_not(None).label("is_read"),
+        (~IS_UNREAD).label("is_read"),
         Notification.created_at,
     ).where(
         Notification.user_id == VIEWER_ID, Notification.type != NotificationType.MESSAGE_RECEIVED
@@ -61,9 +69,7 @@ PENDING_COMMISSION_COUNT = select_count(
 )
 
 SELECT_BADGE_COUNTS = select(
-    select_count(Notification.user_id == VIEWER_ID, Notification.read_at.is_(None)).label(
-        "unread_notification_count"
-    ),
+    select_count(Notification.user_id == VIEWER_ID, IS_UNREAD).label("unread_notification_count"),
     (
         select_unread_sum(
             Conversation.first_member_id,

@@ -64,7 +64,12 @@ class Notification(Base):
     __tablename__ = "notifications"
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
-        Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
+        Index(
+            "ix_notifications_unread",
+            "user_id",
+            "created_at",
+            postgresql_where=text("read_at IS NULL"),
+        ),
         *(
             Index(None, name, postgresql_where=text(f"{name} IS NOT NULL"))
             for name in SPARSE_COLUMN_NAMES

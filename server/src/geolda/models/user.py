@@ -72,6 +72,8 @@ class User(Base):
     role: Mapped[UserRole] = mapped_column(default=UserRole.MEMBER)
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
     disabled_push_categories: Mapped[list[str]] = mapped_column(default=list)
+    # Every notification created up to this time is read, whatever its own read_at.
+    notifications_read_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
     search_text: Mapped[str] = mapped_column(
         Computed("lower(normalize(display_name, NFKC))", persisted=True), deferred=True

@@ -1,11 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from geolda.clock import get_current_time
+from geolda.database import lock_row
 from geolda.errors import NotFoundError
 from geolda.models.notification import Notification, NotificationType
+from geolda.models.user import User
 from geolda.realtime.events import BadgeUpdateEvent
 from geolda.realtime.publisher import publish_to_user
 
@@ -52,22 +53,6 @@ async def mark_notification_read(
 
 
 async def mark_all_notifications_read(session: AsyncSession, user_id: UUID) -> None:
-    is_unread = (Notification.user_id == user_id) & Notification.read_at.is_(None)
-    await update_notifications(session, is_unread, read_at=get_current_time())
+    user = await lock_row(session, User, user_id)
+    user.notifications_read_at = get_current_time()
     publish_to_user(session, user_id, BadgeUpdateEvent())
-
-
-async def update_notifications(
-    session: AsyncSession, condition: ColumnElement[bool], **values: object
-) -> None:
-    """Lock in ID order, so that marking all read and the push job cannot deadlock."""
-    locked_ids = (
-        select(Notification.id)
-        .where(condition)
-        .order_by(Notification.id)
-        .with_for_update(key_share=True)
-    )
-    await session.execute(
-        update(Notification).where(Notification.id.in_(locked_ids)).values(values),
-        execution_options={"synchronize_session": False},
-    )

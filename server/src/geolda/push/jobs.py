@@ -6,14 +6,13 @@ from http import HTTPStatus
 from uuid import UUID
 
 import httpx
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select, update
 
 from geolda.clock import get_current_time
 from geolda.database import Database
 from geolda.errors import ApiError
 from geolda.models.notification import Notification
 from geolda.models.push_token import PushToken
-from geolda.notifications.service import update_notifications
 from geolda.push.messages import PendingPush, list_pending_pushes
 from geolda.push.receipts import record_tickets
 from geolda.push.sender import PushSender
@@ -86,11 +85,24 @@ def is_retryable(error: httpx.HTTPError) -> bool:
     return response.is_server_error or response.status_code == HTTPStatus.TOO_MANY_REQUESTS
 
 
+async def clear_due_pushes(database: Database, condition: ColumnElement[bool]) -> None:
+    """Lock in ID order, so that two workers cannot deadlock."""
+    locked_ids = (
+        select(Notification.id)
+        .where(condition)
+        .order_by(Notification.id)
+        .with_for_update(key_share=True)
+    )
+    async with database.transaction_engine.begin() as connection:
+        await connection.execute(
+            update(Notification).where(Notification.id.in_(locked_ids)).values(push_due_at=None)
+        )
+
+
 async def skip_users_without_devices(database: Database) -> None:
     has_device = select(PushToken).where(PushToken.user_id == Notification.user_id).exists()
     is_due = Notification.push_due_at <= get_current_time()
-    async with database.begin_transaction() as session:
-        await update_notifications(session, is_due & ~has_device, push_due_at=None)
+    await clear_due_pushes(database, is_due & ~has_device)
 
 
 async def send_due_pushes(database: Database, push_sender: PushSender) -> None:
@@ -103,5 +115,4 @@ async def send_due_pushes(database: Database, push_sender: PushSender) -> None:
         for start_index in range(0, len(pushes), MESSAGES_PER_REQUEST):
             request_pushes = pushes[start_index : start_index + MESSAGES_PER_REQUEST]
             finished_ids -= await send_push_request(database, push_sender, request_pushes)
-        async with database.begin_transaction() as session:
-            await update_notifications(session, Notification.id.in_(finished_ids), push_due_at=None)
+        await clear_due_pushes(database, Notification.id.in_(finished_ids))
