@@ -1,18 +1,14 @@
-import { countCharacters, parseInteger } from './text';
+import { countCharacters, normalizeText } from './text';
 
 test.each([
-  ['50,000', 50_000],
-  ['₩50,000', 50_000],
-  ['５００００원', 50_000],
-  ['50 000', 50_000],
-  ['50,000.00', 50_000],
-  ['5만원', 50_000],
-  ['1만 5천원', 15_000],
-  ['1.5만', 15_000],
-  ['1천만', 10_000_000],
-  ['', null],
-])('parseInteger reads %p as %p', (text, expected) => {
-  expect(parseInteger(text)).toBe(expected);
+  ['NFD', '한강 노을'.normalize('NFD'), '한강 노을'],
+  ['direction marks from a contact card', '\u202Asea@example.com\u202C', 'sea@example.com'],
+  ['no-break and zero-width spaces', ' sea\u00A0studio\u200B ', 'sea studio'],
+  ['Windows line breaks', 'first\r\nsecond\r\n', 'first\nsecond'],
+  ['only blank-looking characters', '\u3164\u200D\uFFFC', ''],
+  ['a joiner inside an emoji', '👩\u200D🎨', '👩\u200D🎨'],
+])('normalizeText handles %s', (_description, text, expected) => {
+  expect(normalizeText(text)).toBe(expected);
 });
 
 test.each([

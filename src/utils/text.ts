@@ -1,36 +1,22 @@
-/** Trims and composes text as the server does before it checks a length. */
+// These patterns match the server's in schemas.py, so that both sides validate the same text.
+const LINE_BREAK_PATTERN = /\r\n?|[\v\f\x85\u2028\u2029]/g;
+const SPACE_PATTERN =
+  /[\t\xA0\u115F\u1160\u1680\u2000-\u200A\u202F\u205F\u2800\u3000\u3164\uFFA0]/g;
+const INVISIBLE_PATTERN =
+  /[\x00-\x08\x0E-\x1F\x7F-\x9F\xAD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF\uFFFC]/g;
+const PADDING_PATTERN = /^[ \n\u200C\u200D]+|[ \n\u200C\u200D]+$/g;
+
+/** Removes invisible characters, composes to NFC and trims. */
 export function normalizeText(text: string): string {
   return text
-    .replace(/[\u200B\uFEFF]/g, '')
+    .replace(LINE_BREAK_PATTERN, '\n')
+    .replace(SPACE_PATTERN, ' ')
+    .replace(INVISIBLE_PATTERN, '')
     .normalize('NFC')
-    .trim();
+    .replace(PADDING_PATTERN, '');
 }
 
 /** Counts code points, as the server does. */
 export function countCharacters(text: string): number {
   return [...normalizeText(text)].length;
-}
-
-const KOREAN_UNITS = [
-  ['억', 100_000_000],
-  ['만', 10_000],
-  ['천', 1000],
-  ['백', 100],
-] as const;
-
-function evaluateKoreanUnits(text: string): number {
-  for (const [unit, multiplier] of KOREAN_UNITS) {
-    if (text.includes(unit)) {
-      const [before, after = ''] = text.split(unit);
-      return evaluateKoreanUnits(before || '1') * multiplier + evaluateKoreanUnits(after);
-    }
-  }
-  return Number.parseFloat(text) || 0;
-}
-
-/** Reads a typed or pasted whole number such as "₩50,000", "５００００원" or "5만원". */
-export function parseInteger(text: string): number | null {
-  // A period before exactly three digits groups thousands.
-  const numeral = text.normalize('NFKC').replace(/\.(?=\d{3}(?!\d))|[^\d.억만천백]/g, '');
-  return /[^.]/.test(numeral) ? Math.round(evaluateKoreanUnits(numeral)) : null;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TextField, type TextFieldProps } from './TextField';
 import { formatNumber } from '../../utils/format';
-import { parseInteger } from '../../utils/text';
+import { parseInteger } from '../../utils/numbers';
 
 // Far above the price limit, so that validation explains it, and within exact integer range.
 const MAXIMUM_TYPED_AMOUNT = 999_999_999_999;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { zSignUpRequest } from '../../services/api/generated/zod.gen';
 import { getServerTime } from '../../services/api/serverClock';
-import { parseInteger } from '../../utils/text';
+import { parseInteger } from '../../utils/numbers';
 
 const fieldsSchema = zSignUpRequest.omit({ language: true }).extend({
   birthYear: z

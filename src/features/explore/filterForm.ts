@@ -4,17 +4,13 @@ import { z } from 'zod';
 
 import type { Filters } from './filters';
 import { zListWorksQuery } from '../../services/api/generated/zod.gen';
-
-/** Returns NaN for a unit other than centimeters. */
-function parseWallLength(text: string): Filters['maxWidthCm'] {
-  return text === '' ? null : Number(text.normalize('NFKC').replace(/cm$/i, ''));
-}
+import { parseMeasurement } from '../../utils/numbers';
 
 const wallLengthSchema = z
   .string()
-  .transform(parseWallLength)
+  .transform(parseMeasurement)
   .refine((length) => !Number.isNaN(length), { error: () => t('explore.wallLengthError') })
-  .pipe(zListWorksQuery.shape.maxWidthCm);
+  .pipe(zListWorksQuery.shape.maxWidthCm.unwrap());
 
 export const filterFormSchema = zListWorksQuery
   .omit({ query: true, sort: true, cursor: true })
