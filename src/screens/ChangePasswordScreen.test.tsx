@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillFields, waitForRequestBody } from '../../dev/testing/accountForms';
 import { FakeFailure, fakeServer } from '../../dev/testing/fakeServer';
+import { createAuthResult } from '../../dev/testing/fixtures';
 import { pressButton } from '../../dev/testing/pressButton';
 import { renderApp } from '../../dev/testing/renderApp';
 
@@ -43,6 +44,21 @@ test('a short new password is refused without a request', async () => {
 
   expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
   expect(fakeServer.getRequests(ROUTE)).toEqual([]);
+});
+
+test('a reset through Forgot password returns to Account instead of this form', async () => {
+  fakeServer.setRoute('POST /auth/password-reset', () => null);
+  fakeServer.setRoute('POST /auth/password-reset/confirm', () => createAuthResult());
+  await renderApp('account');
+  await pressButton('Change password');
+  await fillFields({ 'Current password': 'wrong password' });
+
+  await pressButton('Forgot password?');
+  await pressButton('Send code');
+  await fillFields({ '6-digit code': '123456', 'New password': 'new password' });
+  await pressButton('Set new password');
+
+  expect(await screen.findByRole('heading', { name: 'Account and data' })).toBeOnTheScreen();
 });
 
 test('a guest sees the sign-in state', async () => {

@@ -35,6 +35,12 @@ export function ChangePasswordForm(): ReactElement {
     mutate({ body }, { onSuccess: navigation.goBack }),
   );
 
+  /** Replaces this screen, because a completed reset leaves no password to change. */
+  function openPasswordReset(): void {
+    allowLeaving();
+    navigation.replace('ResetPassword', { email });
+  }
+
   return (
     <FormLayout
       footer={
@@ -59,7 +65,7 @@ export function ChangePasswordForm(): ReactElement {
         variant="text"
         size="medium"
         label={t('auth.forgotPassword')}
-        onPress={() => navigation.navigate('ResetPassword', { email })}
+        onPress={openPasswordReset}
       />
     </FormLayout>
   );
