@@ -10,11 +10,12 @@ type CredentialFieldProps<Input extends FieldValues, Output> = FormBinding<Input
   Pick<TextFieldProps, 'label' | 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'>;
 
 export function EmailField<Input extends FieldValues, Output>(
-  props: CredentialFieldProps<Input, Output>,
+  props: Omit<CredentialFieldProps<Input, Output>, 'label'>,
 ): ReactElement {
   const { t } = useTranslation();
   return (
     <FormTextField
+      label={t('auth.email')}
       placeholder={t('auth.emailPlaceholder')}
       inputMode="email"
       autoComplete="email"

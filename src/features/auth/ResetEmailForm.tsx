@@ -44,7 +44,6 @@ export function ResetEmailForm({
       <EmailField
         control={form.control}
         name="email"
-        label={t('auth.email')}
         returnKeyType="send"
         onSubmitEditing={() => submitForm()}
       />

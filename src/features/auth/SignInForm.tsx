@@ -30,12 +30,7 @@ export function SignInForm(): ReactElement {
 
   return (
     <>
-      <EmailField
-        control={form.control}
-        name="email"
-        label={t('auth.email')}
-        {...focusOnSubmit(form, 'password')}
-      />
+      <EmailField control={form.control} name="email" {...focusOnSubmit(form, 'password')} />
       <View style={styles.actions}>
         <CurrentPasswordField
           control={form.control}

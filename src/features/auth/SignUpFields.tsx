@@ -6,9 +6,8 @@ import { EmailField, NewPasswordField } from './CredentialFields';
 import { GuardianSection } from './GuardianSection';
 import type { SignUpInput, SignUpOutput } from './signUpSchema';
 import { focusOnSubmit } from '../../components/forms/focusOnSubmit';
-import { FormSelectField, FormTextField } from '../../components/forms/FormFields';
-import { getRegionOptions } from '../../components/forms/options';
-import { zSignUpRequest } from '../../services/api/generated/zod.gen';
+import { FormTextField } from '../../components/forms/FormFields';
+import { DisplayNameField, ProfileRegionField } from '../../components/forms/ProfileFields';
 
 interface SignUpFieldsProps {
   form: UseFormReturn<SignUpInput, unknown, SignUpOutput>;
@@ -20,12 +19,7 @@ export function SignUpFields({ form, isMinor }: SignUpFieldsProps): ReactElement
   const { t } = useTranslation();
   return (
     <>
-      <EmailField
-        control={form.control}
-        name="email"
-        label={t('auth.email')}
-        {...focusOnSubmit(form, 'password')}
-      />
+      <EmailField control={form.control} name="email" {...focusOnSubmit(form, 'password')} />
       <NewPasswordField
         control={form.control}
         name="password"
@@ -43,22 +37,8 @@ export function SignUpFields({ form, isMinor }: SignUpFieldsProps): ReactElement
         returnKeyType="done"
       />
       {isMinor && <GuardianSection control={form.control} />}
-      <FormSelectField
-        control={form.control}
-        name="region"
-        label={t('myPage.profile.region')}
-        placeholder={t('myPage.profile.regionPlaceholder')}
-        options={getRegionOptions()}
-      />
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        label={t('myPage.profile.displayName')}
-        hint={t('myPage.profile.displayNameHint')}
-        characterLimit={zSignUpRequest.shape.displayName.maxLength}
-        textContentType="nickname"
-        returnKeyType="done"
-      />
+      <ProfileRegionField control={form.control} name="region" />
+      <DisplayNameField control={form.control} name="displayName" />
     </>
   );
 }

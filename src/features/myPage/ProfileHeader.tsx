@@ -6,7 +6,6 @@ import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { IconCircle } from '../../components/Icon';
 import { RatingLine } from '../../components/Stars';
 import { QueryView } from '../../components/states/QueryView';
 import { SkeletonBlock, SkeletonGroup, SkeletonLines } from '../../components/states/Skeleton';
@@ -62,35 +61,9 @@ export function ProfileHeader(): ReactElement {
   );
 }
 
-export function GuestHeader(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <View style={styles.guest}>
-      <View style={[styles.row, styles.guestHeading]}>
-        <IconCircle name="person-outline" size={AVATAR_SIZE} />
-        <View style={styles.text}>
-          <AppText variant="heading">{t('myPage.guestTitle')}</AppText>
-          <AppText variant="secondary" color="onSurfaceVariant">
-            {t('states.guestMessage')}
-          </AppText>
-        </View>
-      </View>
-      <Button label={t('common.signIn')} onPress={() => navigation.navigate('SignIn')} />
-      <Button
-        variant="tinted"
-        label={t('auth.createAccount')}
-        onPress={() => navigation.navigate('SignUp')}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   wrapping: { flexWrap: 'wrap' },
   text: { flex: 1, gap: 2 },
   fullWidth: { width: '100%' },
-  guest: { gap: spacing.sm },
-  guestHeading: { marginBottom: spacing.sm },
 });
