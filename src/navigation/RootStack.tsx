@@ -99,7 +99,11 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="WallPreview" component={WallPreviewScreen} />
         <Stack.Screen name="ListingEditor" component={ListingEditorScreen} />
         <Stack.Screen name="Rate" component={RateScreen} />
-        <Stack.Screen name="CommissionForm" component={CommissionFormScreen} />
+        <Stack.Screen
+          name="CommissionForm"
+          component={CommissionFormScreen}
+          getId={({ params }) => params.artistId}
+        />
         <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Group>
       <Stack.Screen

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillFields } from '../../dev/testing/accountForms';
+import { serveArtist } from '../../dev/testing/artistFixtures';
 import { fakeServer } from '../../dev/testing/fakeServer';
 import { createWork } from '../../dev/testing/fixtures';
 import { pressButton } from '../../dev/testing/pressButton';
@@ -16,4 +18,18 @@ test('Back after a link to another work returns to the first work', async () => 
   await pressButton('Back');
 
   expect(await screen.findByRole('heading', { name: 'Surf at Hyeopjae' })).toBeOnTheScreen();
+});
+
+test('a link to another artist’s commission form opens an empty form', async () => {
+  serveArtist();
+  serveArtist({ id: 'artist-2', displayName: 'Icheon Kiln' });
+  const { device } = await renderApp('artists/artist-2');
+  await screen.findByRole('heading', { name: 'Icheon Kiln' });
+  await tapPushNotification(device, 'artists/artist-1/commission');
+  await fillFields({ Description: 'A moon jar' });
+
+  await tapPushNotification(device, 'artists/artist-2/commission');
+
+  await screen.findByText('Icheon Kiln');
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('');
 });

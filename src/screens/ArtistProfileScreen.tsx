@@ -6,6 +6,7 @@ import { IconButton } from '../components/IconButton';
 import { ActionSheet } from '../components/layout/ActionSheet';
 import { Screen } from '../components/layout/Screen';
 import { QueryView } from '../components/states/QueryView';
+import { useReportUserAction } from '../components/trades/useReportUserAction';
 import { UnderlineTabs } from '../components/UnderlineTabs';
 import { ArtistWorkGrid } from '../features/artists/ArtistWorkGrid';
 import { ProfileHeader, ProfileHeaderSkeleton } from '../features/artists/ProfileHeader';
@@ -14,7 +15,6 @@ import { useArtistWorks } from '../features/artists/useArtistLists';
 import { useBlockAction } from '../features/blocks/useBlockAction';
 import { ReviewList } from '../features/ratings/ReviewList';
 import { useShare } from '../features/sharing/useShare';
-import { useOpenReport } from '../hooks/useOpenReport';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useScreenQuery } from '../hooks/useScreenQuery';
 import { useSessionState } from '../hooks/useSession';
@@ -33,18 +33,9 @@ interface ToolbarActionsProps {
 
 function ProfileMenu({ artist, isOverlay }: ToolbarActionsProps): ReactElement {
   const { t } = useTranslation();
-  const openReport = useOpenReport();
+  const reportAction = useReportUserAction({ ...artist, isDeleted: false });
   const blockAction = useBlockAction(artist);
   const [isOpen, setIsOpen] = useState(false);
-
-  function reportUser(): void {
-    openReport({
-      targetType: 'user',
-      targetId: artist.id,
-      title: artist.displayName,
-      imageUrl: artist.avatarUrl ?? undefined,
-    });
-  }
 
   return (
     <>
@@ -58,10 +49,7 @@ function ProfileMenu({ artist, isOverlay }: ToolbarActionsProps): ReactElement {
         title={artist.displayName}
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
-        actions={[
-          { label: t('common.report'), icon: 'flag-outline', onPress: reportUser },
-          blockAction,
-        ]}
+        actions={[{ ...reportAction, label: t('common.report') }, blockAction]}
       />
     </>
   );
@@ -84,7 +72,8 @@ function ToolbarActions({ artist, isOverlay }: ToolbarActionsProps): ReactElemen
   );
 }
 
-function ProfileContent({ artistId }: { artistId: string }): ReactElement {
+export function ArtistProfileScreen({ route }: ScreenProps<'ArtistProfile'>): ReactElement {
+  const { artistId } = route.params;
   const { t } = useTranslation();
   const profileQuery = useScreenQuery(getArtistOptions({ path: { id: artistId } }));
   const worksQuery = useArtistWorks(artistId);
@@ -94,7 +83,7 @@ function ProfileContent({ artistId }: { artistId: string }): ReactElement {
   const [selectedTab, setSelectedTab] = useState<'works' | 'reviews'>();
   const [isCoverVisible, setIsCoverVisible] = useState(true);
   const profile = getErrorStatus(profileQuery.error) === 404 ? undefined : profileQuery.data;
-  const isOverlay = profile !== undefined && isCoverVisible;
+  const isOverlay = profile ? isCoverVisible : profileQuery.isLoading;
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     setIsCoverVisible(nativeEvent.contentOffset.y < OPAQUE_TOOLBAR_OFFSET);
@@ -149,12 +138,6 @@ function ProfileContent({ artistId }: { artistId: string }): ReactElement {
       </View>
     </Screen>
   );
-}
-
-/** A deep link can replace `artistId` in place; the key resets the tab and the scroll state. */
-export function ArtistProfileScreen({ route }: ScreenProps<'ArtistProfile'>): ReactElement {
-  const { artistId } = route.params;
-  return <ProfileContent key={artistId} artistId={artistId} />;
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

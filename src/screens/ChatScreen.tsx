@@ -67,8 +67,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
     <ScreenHeader title={t('chat.title')} />
   );
   return (
-    // A deep link can replace `userId` in place; the key keeps a draft from changing recipient.
-    <Screen key={userId} header={header} offlineMessage={t('chat.offlineBanner')}>
+    <Screen header={header} offlineMessage={t('chat.offlineBanner')}>
       <AuthGuard icon="chatbubble-ellipses-outline" title={t('chat.guestTitle')}>
         <PinnedTransaction userId={userId} />
         <KeyboardSafeView>

@@ -63,8 +63,7 @@ export function CommissionDetailScreen({ route }: ScreenProps<'CommissionDetail'
                   />
                 )}
               </ScrollContent>
-              {/* A deep link can replace `commissionId` in place; the key resets the quote. */}
-              <CommissionActionBar key={commission.id} commission={commission} />
+              <CommissionActionBar commission={commission} />
             </>
           )}
         </QueryView>

@@ -85,7 +85,7 @@ export function TransactionDetailScreen({ route }: ScreenProps<'TransactionDetai
                   <SafetyNotice message={t(`transactions.safetyNotices.${transaction.role}`)} />
                 )}
               </ScrollContent>
-              <TransactionActionBar key={transaction.id} transaction={transaction} />
+              <TransactionActionBar transaction={transaction} />
             </>
           )}
         </QueryView>

@@ -67,7 +67,7 @@ export function WorkDetailScreen({ route }: ScreenProps<'WorkDetail'>): ReactEle
         notFoundTitle={t('workDetail.notFoundTitle')}
       >
         {(work) => (
-          <KeyboardSafeView key={work.id}>
+          <KeyboardSafeView>
             <ScrollView
               refreshControl={refreshControl}
               keyboardShouldPersistTaps="handled"
