@@ -2,12 +2,7 @@ import { type ReactElement, useLayoutEffect, useRef } from 'react';
 
 import type { PagerProps } from '../../src/services/device/types';
 
-export function BrowserPager({
-  initialIndex,
-  isScrollEnabled = true,
-  onIndexChange,
-  children,
-}: PagerProps): ReactElement {
+export function BrowserPager({ initialIndex, onIndexChange, children }: PagerProps): ReactElement {
   const container = useRef<HTMLDivElement>(null);
   useLayoutEffect(() => {
     container.current?.scrollTo({ left: initialIndex * container.current.clientWidth });
@@ -21,7 +16,7 @@ export function BrowserPager({
       style={{
         display: 'flex',
         flex: 1,
-        overflowX: isScrollEnabled ? 'auto' : 'hidden',
+        overflowX: 'auto',
         scrollSnapType: 'x mandatory',
         scrollbarWidth: 'none',
       }}

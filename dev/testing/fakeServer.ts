@@ -12,7 +12,7 @@ import type {
 
 export const FAKE_API_URL = 'http://api.test';
 
-export interface FakeRequest {
+interface FakeRequest {
   /** For example "GET /works". */
   route: string;
   query: Record<string, string>;

@@ -7,8 +7,7 @@ import { useSessionState } from './useSession';
 import { useServices } from '../context/ServicesContext';
 import { getWorkQueryKey } from '../services/api/generated/@tanstack/react-query.gen';
 import { measureClockOffset } from '../services/api/serverClock';
-import { invalidateTags } from '../services/query/invalidation';
-import { invalidateAfterEvent } from '../services/realtime/invalidateAfterEvent';
+import { invalidateAfterEvent, invalidateTags } from '../services/query/invalidation';
 
 /** Keeps the socket open while the app is online and in the foreground, and applies its events. */
 export function useRealtimeConnection(): void {

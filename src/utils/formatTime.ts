@@ -16,6 +16,18 @@ export function formatDate(date: ConfigType, format: DateFormat): string {
   return dayjs(date).format(t(`time.formats.${format}`));
 }
 
+/** `todayText`, "Yesterday", `format` within the current year, or else the full date. */
+export function formatDay(date: ConfigType, todayText: string, format: DateFormat): string {
+  const now = dayjs(getServerTime());
+  if (now.isSame(date, 'day')) {
+    return todayText;
+  }
+  if (now.subtract(1, 'day').isSame(date, 'day')) {
+    return t('time.yesterday');
+  }
+  return formatDate(date, now.isSame(date, 'year') ? format : 'date');
+}
+
 /** "2 hours ago" within a day, then "Yesterday", then the date. */
 export function formatRelativeTime(date: ConfigType): string {
   const now = dayjs(getServerTime());
@@ -26,13 +38,7 @@ export function formatRelativeTime(date: ConfigType): string {
   if (elapsedMinutes < 60) {
     return t('time.minutesAgo', { count: elapsedMinutes });
   }
-  if (now.isSame(date, 'day')) {
-    return t('time.hoursAgo', { count: now.diff(date, 'hour') });
-  }
-  if (now.subtract(1, 'day').isSame(date, 'day')) {
-    return t('time.yesterday');
-  }
-  return formatDate(date, now.isSame(date, 'year') ? 'monthDay' : 'date');
+  return formatDay(date, t('time.hoursAgo', { count: now.diff(date, 'hour') }), 'monthDay');
 }
 
 export function getRemainingSeconds(deadline: string): number {

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StateView } from './StateView';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useExploreAction } from '../../hooks/useExploreAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage, getErrorStatus } from '../../services/api/errors';
 
@@ -31,7 +31,7 @@ export function QueryFallback({
   onRetry = query.refetch,
 }: QueryFallbackProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const exploreAction = useExploreAction();
   const isOnline = useIsOnline();
   if (getErrorStatus(query.error) === 404) {
     return (
@@ -39,10 +39,7 @@ export function QueryFallback({
         icon="eye-off-outline"
         title={notFoundTitle ?? t('states.notFoundTitle')}
         message={t('states.notFoundMessage')}
-        action={{
-          label: t('common.exploreWorks'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
-        }}
+        action={exploreAction}
       />
     );
   }

@@ -16,7 +16,7 @@ import type { ArtistProfile } from '../../services/api/generated';
 import { joinDetails } from '../../utils/format';
 import { formatDate } from '../../utils/formatTime';
 
-export const COVER_HEIGHT = 150;
+const COVER_HEIGHT = 150;
 const AVATAR_SIZE = 84;
 const SKELETON_IMAGE_HEIGHTS = [220, 140];
 

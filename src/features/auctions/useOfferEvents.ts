@@ -4,7 +4,7 @@ import { isOpenAuction } from './openAuction';
 import { useRealtimeEvent } from '../../hooks/useRealtime';
 import type { OfferNewEvent, WorkDetail } from '../../services/api/generated';
 import { getWorkOptions } from '../../services/api/generated/@tanstack/react-query.gen';
-import { invalidateAfterEvent } from '../../services/realtime/invalidateAfterEvent';
+import { invalidateAfterEvent } from '../../services/query/invalidation';
 
 function applyOffer(work: WorkDetail, event: OfferNewEvent): WorkDetail {
   const { highestOffer, bidCount, minimumAmount, endsAt, isHighestBidder } = event;

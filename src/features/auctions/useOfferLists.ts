@@ -13,7 +13,7 @@ import {
   listMyOffersQueryKey,
   listOffersQueryKey,
 } from '../../services/api/generated/@tanstack/react-query.gen';
-import { invalidateAfterEvent } from '../../services/realtime/invalidateAfterEvent';
+import { invalidateAfterEvent } from '../../services/query/invalidation';
 
 export function useOfferHistory(workId: string): PagedQuery<OfferHistoryItem> {
   const queryClient = useQueryClient();

@@ -9,14 +9,14 @@ import { useAllQueuedMessages } from './useSendQueue';
 import { Divider } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
 import { RowListSkeleton } from '../../components/states/Skeleton';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useExploreAction } from '../../hooks/useExploreAction';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { listConversations } from '../../services/api/generated';
 import { listConversationsQueryKey } from '../../services/api/generated/@tanstack/react-query.gen';
 
 export function ConversationList(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const exploreAction = useExploreAction();
   const query = usePagedQuery({
     queryKey: listConversationsQueryKey(),
     fetchPage: (cursor, signal) => listConversations({ query: { cursor }, signal }),
@@ -40,10 +40,7 @@ export function ConversationList(): ReactElement {
         icon: 'chatbubble-ellipses-outline',
         title: t(queuedRows.length > 0 ? 'chat.noOtherChatsTitle' : 'chat.emptyTitle'),
         message: t('chat.emptyMessage'),
-        action: {
-          label: t('common.exploreWorks'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
-        },
+        action: exploreAction,
       }}
     />
   );

@@ -1,20 +1,7 @@
-import dayjs from 'dayjs';
 import { t } from 'i18next';
 
 import { type ChatMessage, isQueuedMessage } from './chatRows';
-import { getServerTime } from '../../services/api/serverClock';
-import { formatDate } from '../../utils/formatTime';
-
-function formatDay(date: string, todayText: string, format: 'weekday' | 'monthDay'): string {
-  const now = dayjs(getServerTime());
-  if (now.isSame(date, 'day')) {
-    return todayText;
-  }
-  if (now.subtract(1, 'day').isSame(date, 'day')) {
-    return t('time.yesterday');
-  }
-  return formatDate(date, now.isSame(date, 'year') ? format : 'date');
-}
+import { formatDate, formatDay } from '../../utils/formatTime';
 
 export function formatDaySeparator(date: string): string {
   return formatDay(date, t('time.today'), 'weekday');

@@ -5,7 +5,7 @@ import { formatPrice } from '../../utils/format';
 
 export type Filters = Omit<NonNullable<ListWorksData['query']>, 'query' | 'sort' | 'cursor'>;
 
-export interface FilterLabel {
+interface FilterLabel {
   name: string;
   label: string;
 }

@@ -12,7 +12,7 @@ import { RowListSkeleton } from '../../components/states/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useExploreAction } from '../../hooks/useExploreAction';
 import type { NotificationItem } from '../../services/api/generated';
 import { joinDetails } from '../../utils/format';
 import { formatRelativeTime } from '../../utils/formatTime';
@@ -45,7 +45,7 @@ function NotificationRow({ notification }: { notification: NotificationItem }): 
 
 export function NotificationList(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const exploreAction = useExploreAction();
   return (
     <PagedList
       query={useNotifications()}
@@ -57,10 +57,7 @@ export function NotificationList(): ReactElement {
         icon: 'notifications-outline',
         title: t('notifications.emptyTitle'),
         message: t('notifications.emptyMessage'),
-        action: {
-          label: t('common.exploreWorks'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
-        },
+        action: exploreAction,
       }}
     />
   );

@@ -5,14 +5,14 @@ import { StyleSheet } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { WorkGrid } from '../../components/works/WorkGrid';
 import { spacing } from '../../constants/theme';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useExploreAction } from '../../hooks/useExploreAction';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { listSavedWorks } from '../../services/api/generated';
 import { listSavedWorksQueryKey } from '../../services/api/generated/@tanstack/react-query.gen';
 
 export function SavedWorkGrid(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const exploreAction = useExploreAction();
   const savedWorks = usePagedQuery({
     queryKey: listSavedWorksQueryKey(),
     fetchPage: (cursor, signal) => listSavedWorks({ query: { cursor }, signal }),
@@ -31,10 +31,7 @@ export function SavedWorkGrid(): ReactElement {
         icon: 'heart-outline',
         title: t('savedWorks.emptyTitle'),
         message: t('savedWorks.emptyMessage'),
-        action: {
-          label: t('common.exploreWorks'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
-        },
+        action: exploreAction,
       }}
     />
   );

@@ -7,6 +7,7 @@ import { getTransactionSubject } from '../../components/trades/tradeSubject';
 import { TransactionStatePill } from '../../components/trades/TransactionStatePill';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCountdown } from '../../hooks/useCountdown';
+import { useExploreAction } from '../../hooks/useExploreAction';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSellAction } from '../../hooks/useSellAction';
 import {
@@ -51,16 +52,12 @@ function TransactionRow({ transaction }: { transaction: TransactionSummary }): R
 
 export function TransactionList({ role }: { role: PartyRole }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const exploreAction = useExploreAction();
   const sellAction = useSellAction();
   const query = usePagedQuery({
     queryKey: listTransactionsQueryKey({ query: { role } }),
     fetchPage: (cursor, signal) => listTransactions({ query: { role, cursor }, signal }),
   });
-  const exploreAction = {
-    label: t('transactions.empty.buyer.action'),
-    onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
-  };
   return (
     <PagedList
       query={query}

@@ -34,7 +34,6 @@ export const transactions = {
     buyer: {
       title: 'No purchases yet',
       message: 'Works that you request or win at auction appear here.',
-      action: 'Explore works',
     },
     seller: {
       title: 'No sales yet',

@@ -34,7 +34,6 @@ export const transactions: Translation<typeof english> = {
     buyer: {
       title: '아직 구매 내역이 없어요',
       message: '구매를 요청하거나 낙찰받은 작품이 여기에 모여요.',
-      action: '작품 둘러보기',
     },
     seller: {
       title: '아직 판매 내역이 없어요',

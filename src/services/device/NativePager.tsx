@@ -4,17 +4,11 @@ import PagerView from 'react-native-pager-view';
 
 import type { PagerProps } from './types';
 
-export function NativePager({
-  initialIndex,
-  isScrollEnabled = true,
-  onIndexChange,
-  children,
-}: PagerProps): ReactElement {
+export function NativePager({ initialIndex, onIndexChange, children }: PagerProps): ReactElement {
   return (
     <PagerView
       style={styles.pager}
       initialPage={initialIndex}
-      scrollEnabled={isScrollEnabled}
       onPageSelected={(event) => onIndexChange(event.nativeEvent.position)}
     >
       {children.map((page) => (

@@ -51,7 +51,6 @@ export interface FileAccess {
 
 export interface PagerProps {
   initialIndex: number;
-  isScrollEnabled?: boolean;
   onIndexChange(index: number): void;
   /** One keyed element per page. The pager fills its parent. */
   children: ReactElement[];
