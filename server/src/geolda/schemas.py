@@ -54,6 +54,11 @@ def normalize_line(value: object) -> str:
     return " ".join(normalize_text(value).split())
 
 
+def normalize_identifier(value: object) -> str:
+    """Also convert compatibility characters, such as full-width letters and digits."""
+    return unicodedata.normalize("NFKC", normalize_line(value))
+
+
 def reject_future_year(year: int) -> int:
     current_year = get_korean_date().year
     if year > current_year:
@@ -64,6 +69,6 @@ def reject_future_year(year: int) -> int:
 # Add lengths with Annotated[SingleLineText, Field(max_length=...)]; they apply after normalization.
 MultilineText = Annotated[str, BeforeValidator(normalize_text)]
 SingleLineText = Annotated[str, BeforeValidator(normalize_line)]
-Email = Annotated[EmailStr, BeforeValidator(normalize_line), AfterValidator(str.lower)]
+Email = Annotated[EmailStr, BeforeValidator(normalize_identifier), AfterValidator(str.lower)]
 Price = Annotated[int, Field(ge=MINIMUM_PRICE, le=MAXIMUM_PRICE)]
 ClientId = Annotated[str, Field(pattern=r"^[A-Za-z0-9_.:-]{1,64}$")]

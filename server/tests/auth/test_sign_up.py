@@ -56,10 +56,13 @@ async def test_role_in_the_body_is_ignored(sign_up):
     assert response.json()["user"]["role"] == "member"
 
 
-async def test_registered_email_in_another_case_returns_email_taken(sign_up):
+@pytest.mark.parametrize(
+    "email", [" Painter@Example.COM ", "\uff50ainter@example.com"], ids=["case", "full-width"]
+)
+async def test_registered_email_in_another_spelling_returns_email_taken(sign_up, email):
     await sign_up()
 
-    response = await sign_up(email=" Painter@Example.COM ")
+    response = await sign_up(email=email)
 
     assert (response.status_code, response.json()["code"]) == (409, "emailTaken")
 

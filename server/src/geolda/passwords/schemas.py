@@ -1,10 +1,9 @@
 import re
-import unicodedata
 from typing import Annotated
 
 from pydantic import BeforeValidator, Field
 
-from geolda.schemas import ApiModel, Email, normalize_line
+from geolda.schemas import ApiModel, Email, normalize_identifier
 from geolda.users.schemas import EnteredPassword, NewPassword
 
 RESET_CODE_LENGTH = 6
@@ -12,7 +11,7 @@ RESET_CODE_LENGTH = 6
 
 def normalize_reset_code(value: object) -> str:
     """Accept a code with full-width digits, spaces or hyphens."""
-    return re.sub("[ -]", "", unicodedata.normalize("NFKC", normalize_line(value)))
+    return re.sub("[ -]", "", normalize_identifier(value))
 
 
 ResetCode = Annotated[
