@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from geolda.account_closure.link_tokens import find_token_owner
@@ -10,7 +9,7 @@ from geolda.clock import get_current_time
 from geolda.models.refresh_token import RefreshToken
 from geolda.models.user import User, UserStatus
 from geolda.settings import Settings
-from geolda.users.rules import CAN_SIGN_IN
+from geolda.users.queries import find_user_by_email
 from geolda.users.tokens import revoke_refresh_tokens
 
 
@@ -26,7 +25,7 @@ async def request_deletion(session: AsyncSession, user_id: UUID) -> None:
 
 async def send_deletion_link(session: AsyncSession, settings: Settings, email: str) -> None:
     """Do nothing for an unregistered `email`, so that the response is the same for any address."""
-    user = await session.scalar(select(User).where(User.email == email, CAN_SIGN_IN))
+    user = await find_user_by_email(session, email)
     if user is not None:
         queue_link_email(session, settings, user, email)
 

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Uuid, bindparam, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -15,10 +15,8 @@ from geolda.models.transaction import Transaction, TransactionState
 from geolda.models.user import User, UserStatus
 from geolda.models.work import Work, WorkStatus
 from geolda.pagination import Page, PagedQuery
-from geolda.users.queries import select_user_summary
+from geolda.users.queries import VIEWER_ID, select_user_summary
 from geolda.works.queries import IS_WORK_PUBLIC, select_work_reference
-
-VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 
 VIEWER_READ_AT = (
     select(func.coalesce(User.notifications_read_at, datetime.fromtimestamp(0, UTC)))

@@ -11,6 +11,7 @@ from geolda.models.follow import Follow
 from geolda.models.user import User, UserStatus
 from geolda.models.work import Work
 from geolda.pagination import Page, PagedQuery
+from geolda.users.queries import VIEWER_ID
 from geolda.works.artist_works import IS_ON_PROFILE
 from geolda.works.queries import SELECT_WORK_SUMMARIES
 from geolda.works.text_search import (
@@ -20,7 +21,6 @@ from geolda.works.text_search import (
 )
 
 ARTIST_ID = bindparam("artist_id", type_=Uuid)
-VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 
 
 def select_latest_work(artist_id: SQLColumnExpression[Any]) -> Label[Any]:

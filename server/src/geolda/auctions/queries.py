@@ -11,7 +11,8 @@ from geolda.models.offer import Offer
 from geolda.models.user import User, UserStatus
 from geolda.models.work import SaleType, Work, WorkStatus
 from geolda.pagination import Page, PagedQuery
-from geolda.works.detail import CAN_VIEW_WORK, IS_HIGHEST_BIDDER, VIEWER_ID
+from geolda.users.queries import VIEWER_ID
+from geolda.works.detail import CAN_VIEW_WORK, IS_HIGHEST_BIDDER
 from geolda.works.queries import IS_WORK_PUBLIC, SELECT_WORK_SUMMARIES, select_bid_status
 from geolda.works.schemas import BidStatus
 

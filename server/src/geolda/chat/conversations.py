@@ -6,7 +6,7 @@ from sqlalchemy import Uuid, bindparam, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from geolda.chat.queries import MEMBERSHIP, VIEWER_ID, count_later_messages
+from geolda.chat.queries import MEMBERSHIP, count_later_messages
 from geolda.chat.schemas import ConversationDetail, ConversationReference
 from geolda.database import lock_row
 from geolda.errors import ApiError, ErrorCode, NotFoundError
@@ -16,7 +16,7 @@ from geolda.models.message import Message
 from geolda.realtime.events import BadgeUpdateEvent
 from geolda.realtime.publisher import publish_to_user
 from geolda.users.authentication import Viewer, require_active_viewer
-from geolda.users.queries import select_user_summary
+from geolda.users.queries import VIEWER_ID, select_user_summary
 from geolda.users.service import require_reachable_user
 
 COUNTERPARTY_ID = bindparam("counterparty_id", type_=Uuid)

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Boolean, Select, Uuid, bindparam, func, or_, select, union_all
+from sqlalchemy import Boolean, Select, bindparam, func, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -15,9 +15,7 @@ from geolda.models.message import Message
 from geolda.models.user import User, UserStatus
 from geolda.pagination import Page, PagedQuery
 from geolda.settings import Settings
-from geolda.users.queries import select_user_summary
-
-VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+from geolda.users.queries import VIEWER_ID, select_user_summary
 
 
 def select_memberships(

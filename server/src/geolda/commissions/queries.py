@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Integer, Uuid, bindparam, case, cast, or_, select
+from sqlalchemy import Integer, bindparam, case, cast, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from geolda.commissions.schemas import CommissionDetail, CommissionSummary
@@ -13,9 +13,8 @@ from geolda.pagination import Page, PagedQuery
 from geolda.settings import Settings
 from geolda.transactions.queries import select_authored_content
 from geolda.transactions.rules import PartyRole
-from geolda.users.queries import select_user_summary
+from geolda.users.queries import VIEWER_ID, select_user_summary
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 IS_BUYER = Commission.buyer_id == VIEWER_ID
 COUNTERPARTY_ID = case((IS_BUYER, Commission.artist_id), else_=Commission.buyer_id)
 IS_COMMISSION_TRANSACTION = Transaction.commission_id == Commission.id

@@ -3,11 +3,11 @@
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from geolda.chat.queries import MEMBERSHIP
 from geolda.errors import NotFoundError
-from geolda.models.conversation import Conversation
 from geolda.models.message import Message
 from geolda.models.rating import Rating
 from geolda.models.report import ReportTargetType
@@ -38,13 +38,13 @@ async def copy_work(session: AsyncSession, work_id: UUID) -> TargetSnapshot:
 async def copy_message(
     session: AsyncSession, message_id: UUID, reporter_id: UUID
 ) -> TargetSnapshot:
-    is_member = or_(
-        Conversation.first_member_id == reporter_id, Conversation.second_member_id == reporter_id
-    )
+    conversation_ids = select(MEMBERSHIP.id).where(MEMBERSHIP.member_id == reporter_id)
     message = await session.scalar(
-        select(Message)
-        .join(Conversation)
-        .where(Message.id == message_id, ~Message.is_hidden, is_member)
+        select(Message).where(
+            Message.id == message_id,
+            ~Message.is_hidden,
+            Message.conversation_id.in_(conversation_ids),
+        )
     )
     if message is None:
         raise NotFoundError("Message", message_id)

@@ -1,4 +1,4 @@
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from geolda.database import Database, lock_row
@@ -13,14 +13,14 @@ from geolda.settings import Settings
 from geolda.users.authentication import Viewer
 from geolda.users.credentials import lock_user_by_password
 from geolda.users.password_hashing import hash_password
-from geolda.users.rules import CAN_SIGN_IN
+from geolda.users.queries import find_user_by_email
 from geolda.users.schemas import AuthResult
 from geolda.users.tokens import issue_tokens, revoke_refresh_tokens
 
 
 async def request_reset_code(session: AsyncSession, settings: Settings, email: str) -> None:
     """Succeed for an unregistered email too, so that the response does not reveal an account."""
-    user = await session.scalar(select(User).where(User.email == email, CAN_SIGN_IN))
+    user = await find_user_by_email(session, email)
     if user is not None:
         code = await create_reset_code(session, settings, user.id)
         queue_reset_email(session, email, user.language, code)

@@ -20,7 +20,7 @@ from geolda.transactions.schemas import (
     TransactionOrigin,
     TransactionSummary,
 )
-from geolda.users.queries import select_user_summary
+from geolda.users.queries import VIEWER_ID, select_user_summary
 from geolda.works.queries import select_work_reference
 
 
@@ -37,7 +37,6 @@ def select_authored_content(
     )
 
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 COUNTERPARTY_ID = bindparam("counterparty_id", type_=Uuid)
 IS_BUYER = Transaction.buyer_id == VIEWER_ID
 IS_SELLER = Transaction.seller_id == VIEWER_ID

@@ -1,10 +1,14 @@
 from typing import Any
 
-from sqlalchemy import ScalarSelect, SQLColumnExpression, case, select
+from sqlalchemy import ScalarSelect, SQLColumnExpression, Uuid, bindparam, case, select
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from geolda.json_columns import build_json_object
 from geolda.models.user import User, UserStatus
+from geolda.users.rules import CAN_SIGN_IN
+
+VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 
 
 def select_user_summary(user_id: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
@@ -20,3 +24,8 @@ def select_user_summary(user_id: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
         rating_count=case((is_visible, user.rating_count), else_=0),
     )
     return select(summary).where(user.id == user_id).correlate_except(user).scalar_subquery()
+
+
+async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
+    """Return None for an unregistered `email` and for an account that requested deletion."""
+    return await session.scalar(select(User).where(User.email == email, CAN_SIGN_IN))

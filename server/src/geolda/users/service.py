@@ -10,7 +10,8 @@ from geolda.models.block import Block
 from geolda.models.media import MediaPurpose
 from geolda.models.user import User, UserRole
 from geolda.users.authentication import Viewer, require_active_viewer
-from geolda.users.rules import CAN_SIGN_IN, CAN_TRADE
+from geolda.users.queries import find_user_by_email
+from geolda.users.rules import CAN_TRADE
 from geolda.users.schemas import CurrentUser, ProfileUpdate
 
 SELECT_RECIPIENT = select(
@@ -43,7 +44,7 @@ async def update_profile(
 
 
 async def grant_moderator_role(session: AsyncSession, email: str) -> None:
-    user = await session.scalar(select(User).where(User.email == email, CAN_SIGN_IN))
+    user = await find_user_by_email(session, email)
     if user is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"no account has email={email}")
     user.role = UserRole.MODERATOR

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import JSON, Uuid, any_, bindparam, case, exists, func, or_, select
+from sqlalchemy import JSON, any_, bindparam, case, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,12 +10,11 @@ from geolda.models.media import Media
 from geolda.models.offer import Offer
 from geolda.models.transaction import Transaction, TransactionState
 from geolda.models.work import Work, WorkStatus
-from geolda.users.queries import select_user_summary
+from geolda.users.queries import VIEWER_ID, select_user_summary
 from geolda.works import rules
 from geolda.works.queries import IS_WORK_PUBLIC, SELECT_WORK_SUMMARIES, select_bid_status
 from geolda.works.schemas import WorkAction, WorkDetail
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 IS_OWN_WORK = (Work.seller_id == VIEWER_ID).is_(True)
 # Transactions and saved lists still name a withdrawn work, but only its seller can open it.
 CAN_VIEW_WORK = or_(IS_OWN_WORK, IS_WORK_PUBLIC & (Work.status != WorkStatus.WITHDRAWN))
