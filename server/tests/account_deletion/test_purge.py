@@ -194,15 +194,19 @@ async def test_completed_transaction_keeps_amount_and_shows_deleted_counterparty
     assert transaction["counterparty"]["isDeleted"]
 
 
-async def test_counterparty_keeps_transactions_rating_and_own_messages(
-    run_purge_job, buyer_client, buyer, seller
+@pytest.mark.parametrize(
+    ("url_template", "expected_count"),
+    [
+        pytest.param("/transactions?role=buyer", 3, id="transactions"),
+        pytest.param("/users/{buyer_id}/reviews", 1, id="received rating"),
+        pytest.param("/conversations/{conversation_id}/messages", 1, id="own messages"),
+    ],
+)
+async def test_purge_keeps_counterparty_records(
+    run_purge_job, buyer_client, buyer, seller, url_template, expected_count
 ):
     await run_purge_job()
     conversation = (await buyer_client.get(f"/users/{seller.id}/conversation")).json()
+    url = url_template.format(buyer_id=buyer.id, conversation_id=conversation["id"])
 
-    for url, expected_count in [
-        ("/transactions?role=buyer", 3),
-        (f"/users/{buyer.id}/reviews", 1),
-        (f"/conversations/{conversation['id']}/messages", 1),
-    ]:
-        assert len((await buyer_client.get(url)).json()["items"]) == expected_count
+    assert len((await buyer_client.get(url)).json()["items"]) == expected_count

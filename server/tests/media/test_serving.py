@@ -59,7 +59,7 @@ async def test_image_of_inactive_owner_returns_404(
     assert (await guest_client.get(image.url)).status_code == 404
 
 
-async def test_member_url_of_hidden_image_returns_404(guest_client, store_image, settings):
+async def test_user_url_of_hidden_image_returns_404(guest_client, store_image, settings):
     image = sign_image(settings, await store_image("chat", is_hidden=True))
 
     assert (await guest_client.get(image.url)).status_code == 404

@@ -22,27 +22,43 @@ async def test_hidden_user_profile_returns_404(seller, hide_target, guest_client
     assert (await guest_client.get(f"/artists/{seller.id}")).status_code == 404
 
 
-async def test_hidden_follower_is_not_counted_until_restored(
+async def test_hidden_follower_is_not_counted(buyer, buyer_client, seller, hide_target, reload_row):
+    await buyer_client.put(f"/artists/{seller.id}/follow")
+
+    await hide_target("user", buyer)
+
+    assert (await reload_row(seller)).follower_count == 0
+
+
+async def test_restored_follower_is_counted(
     buyer, buyer_client, seller, hide_target, moderator_client, reload_row
 ):
     await buyer_client.put(f"/artists/{seller.id}/follow")
-
     report_path = await hide_target("user", buyer)
-    assert (await reload_row(seller)).follower_count == 0
 
     await moderator_client.post(f"{report_path}/restore")
+
     assert (await reload_row(seller)).follower_count == 1
 
 
-async def test_hiding_sender_updates_recipient_unread_badge(
-    buyer, buyer_client, seller, store_message, hide_target, fetch_published_events
+async def test_hidden_senders_message_is_not_counted_as_unread(
+    buyer, buyer_client, seller, store_message, hide_target
+):
+    await store_message(seller, buyer)
+
+    await hide_target("user", seller)
+
+    assert await fetch_unread_count(buyer_client) == 0
+
+
+async def test_hiding_sender_publishes_badge_update_to_recipient(
+    buyer, seller, store_message, hide_target, fetch_published_events
 ):
     await store_message(seller, buyer)
     earlier_events = await fetch_published_events(get_user_topic(buyer.id))
 
     await hide_target("user", seller)
 
-    assert await fetch_unread_count(buyer_client) == 0
     events = await fetch_published_events(get_user_topic(buyer.id))
     assert events == [*earlier_events, {"type": "badge.update"}]
 

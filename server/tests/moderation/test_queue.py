@@ -95,8 +95,8 @@ async def test_history_names_hidden_owner(seller, hide_target, list_reports):
     assert report["targetOwnerName"] == "Sea Studio"
 
 
-async def test_dismiss_resolves_one_report_and_keeps_target(
-    create_work, buyer_client, report_target, moderator_client, list_reports, reload_row
+async def test_dismiss_resolves_only_its_report(
+    create_work, buyer_client, report_target, moderator_client, list_reports
 ):
     work = await create_work()
     await report_target("work", work, buyer_client)
@@ -106,6 +106,14 @@ async def test_dismiss_resolves_one_report_and_keeps_target(
     assert len(await list_reports()) == 1
     [report] = await list_reports("history")
     assert (report["state"], report["isRestored"]) == ("dismissed", False)
+
+
+async def test_dismiss_keeps_work_active(create_work, report_target, moderator_client, reload_row):
+    work = await create_work()
+
+    response = await moderator_client.post(f"{await report_target('work', work)}/dismiss")
+
+    assert response.status_code == 204
     assert (await reload_row(work)).status is WorkStatus.ACTIVE
 
 
