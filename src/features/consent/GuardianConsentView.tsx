@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GuardianConsentForm } from './GuardianConsentForm';
+import { GuardianEmailBar } from './GuardianEmailBar';
 import { StateView } from '../../components/states/StateView';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { CurrentUser } from '../../services/api/generated';
@@ -15,27 +16,33 @@ export function GuardianConsentView({
   const navigation = useAppNavigation();
   if (!user.isBrowseOnly) {
     return (
-      <StateView
-        icon="checkmark-circle-outline"
-        tone="success"
-        title={t('consent.granted.title')}
-        message={t('consent.granted.message')}
-        action={{ label: t('common.done'), onPress: navigation.goBack }}
-      />
+      <>
+        <StateView
+          icon="checkmark-circle-outline"
+          tone="success"
+          title={t('consent.granted.title')}
+          message={t('consent.granted.message')}
+          action={{ label: t('common.done'), onPress: navigation.goBack }}
+        />
+        <GuardianEmailBar user={user} />
+      </>
     );
   }
   if (user.consentWithdrawnAt) {
     return (
-      <StateView
-        icon="people-outline"
-        tone="warning"
-        title={t('consent.withdrawn.title')}
-        message={t('consent.withdrawn.message')}
-        action={{
-          label: t('common.exploreWorks'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
-        }}
-      />
+      <>
+        <StateView
+          icon="people-outline"
+          tone="warning"
+          title={t('consent.withdrawn.title')}
+          message={t('consent.withdrawn.message')}
+          action={{
+            label: t('common.exploreWorks'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
+          }}
+        />
+        <GuardianEmailBar user={user} />
+      </>
     );
   }
   return <GuardianConsentForm ownEmail={user.email}>{children}</GuardianConsentForm>;

@@ -18,6 +18,12 @@ export const consent = {
     title: 'You’re all set',
     message: 'You can sell, buy and chat. Always ask a grown-up before you pay or meet anyone.',
   },
+  email: {
+    sentTo: 'We emailed your guardian at',
+    change: 'Change or send again',
+    sheetTitle: 'Is this the right email?',
+    sheetMessage: 'Check it with your parent or guardian, letter by letter.',
+  },
   withdrawn: {
     title: 'Your guardian said no for now',
     message:

@@ -22,6 +22,12 @@ export const consent: Translation<typeof english> = {
     message:
       '이제 사고팔고 대화할 수 있어요. 돈을 보내거나 누구를 만나기 전에는 꼭 어른에게 물어보세요.',
   },
+  email: {
+    sentTo: '보호자에게 메일을 보낸 주소',
+    change: '고치거나 다시 보내기',
+    sheetTitle: '이메일 주소가 맞나요?',
+    sheetMessage: '보호자와 함께 한 글자씩 확인해 보세요.',
+  },
   withdrawn: {
     title: '보호자가 허락을 취소하셨어요',
     message:
