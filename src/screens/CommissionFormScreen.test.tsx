@@ -96,6 +96,20 @@ test('a refused commission keeps the input', async () => {
   expect(screen.getByLabelText('Description')).toHaveDisplayValue('A moon jar');
 });
 
+test('a retry after a lost response repeats the clientId', async () => {
+  await renderFilledForm();
+  fakeServer.setRoute('POST /commissions', () => NETWORK_FAILURE);
+  await pressButton('Send commission');
+  await screen.findByText('Check your connection and try again.');
+  fakeServer.setRoute('POST /commissions', () => createCommission());
+
+  await submitForm();
+
+  const [firstRequest, retry] = fakeServer.getRequests('POST /commissions');
+  expect(firstRequest?.body).toHaveProperty('clientId', expect.any(String));
+  expect(retry?.body).toEqual(firstRequest?.body);
+});
+
 test('closing with unsaved input asks first', async () => {
   await renderFilledForm();
 

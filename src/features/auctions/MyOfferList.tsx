@@ -2,11 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MyOfferRow } from './MyOfferRow';
+import { MyOfferRow, MyOfferRowsSkeleton } from './MyOfferRow';
 import { useMyOffers } from './useOfferLists';
 import { Chip, ChipRow } from '../../components/Chip';
 import { PagedList } from '../../components/PagedList';
-import { RowListSkeleton } from '../../components/states/Skeleton';
 import type { StateViewProps } from '../../components/states/StateView';
 import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
@@ -62,7 +61,7 @@ export function MyOfferList(): ReactElement {
         horizontalInset={spacing.lg}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <MyOfferRow item={item} />}
-        skeleton={<RowListSkeleton leading="thumbnail" />}
+        skeleton={<MyOfferRowsSkeleton />}
         errorTitle={t('auctions.myOffers.errorTitle')}
         emptyState={selectedStatus ? noMatchesState : noOffersState}
       />

@@ -7,13 +7,16 @@ import { BidStatusPill } from './BidStatusPill';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Thumbnail } from '../../components/RemoteImage';
+import { SkeletonBlock, SkeletonGroup, SkeletonLines } from '../../components/states/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { TimeTag } from '../../components/works/TimeTag';
-import { spacing } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useWorkSubscription } from '../../hooks/useRealtime';
 import type { MyOfferItem } from '../../services/api/generated';
 import { formatPrice } from '../../utils/format';
+
+const THUMBNAIL_SIZE = 64;
 
 function getOfferDetail(item: MyOfferItem): string {
   if (item.maximumAmount !== null) {
@@ -48,7 +51,7 @@ export function MyOfferRow({ item }: { item: MyOfferItem }): ReactElement {
           )}
         </View>
         <View style={styles.workRow}>
-          <Thumbnail image={item.cover} size={64} />
+          <Thumbnail image={item.cover} size={THUMBNAIL_SIZE} />
           <View style={styles.text}>
             <AppText weight="semiBold" numberOfLines={2}>
               {item.title}
@@ -66,6 +69,25 @@ export function MyOfferRow({ item }: { item: MyOfferItem }): ReactElement {
   );
 }
 
+export function MyOfferRowsSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      {Array.from({ length: 4 }, (_, index) => (
+        <Card key={index} style={styles.card}>
+          <View style={styles.statusRow}>
+            <SkeletonBlock width={96} height={24} radius={radii.chip} />
+            <SkeletonBlock width={72} height={24} radius={radii.chip} />
+          </View>
+          <View style={[styles.workRow, styles.skeletonWorkRow]}>
+            <SkeletonBlock width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
+            <SkeletonLines />
+          </View>
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginTop: spacing.md, padding: spacing.md },
   statusRow: {
@@ -77,4 +99,6 @@ const styles = StyleSheet.create({
   },
   workRow: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1 },
+  skeleton: { paddingHorizontal: spacing.lg },
+  skeletonWorkRow: { alignItems: 'center' },
 });

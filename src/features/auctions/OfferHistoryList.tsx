@@ -8,7 +8,7 @@ import { useOfferHistory } from './useOfferLists';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
-import { RowListSkeleton } from '../../components/states/Skeleton';
+import { SkeletonBlock, SkeletonGroup, SkeletonLines } from '../../components/states/Skeleton';
 import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -52,6 +52,20 @@ function OfferRow({ offer, isHighest }: OfferRowProps): ReactElement {
   );
 }
 
+function OfferRowsSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: 6 }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <SkeletonLines lineCount={2} />
+          <SkeletonBlock width={84} height={16} />
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 export function OfferHistoryList({ workId }: { workId: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -70,7 +84,7 @@ export function OfferHistoryList({ workId }: { workId: string }): ReactElement {
       keyExtractor={(offer) => offer.id}
       renderItem={({ item, index }) => <OfferRow offer={item} isHighest={index === 0} />}
       ItemSeparatorComponent={Divider}
-      skeleton={<RowListSkeleton />}
+      skeleton={<OfferRowsSkeleton />}
       errorTitle={t('auctions.history.errorTitle')}
       emptyState={{
         icon: 'hammer-outline',

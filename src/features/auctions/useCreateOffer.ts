@@ -1,13 +1,11 @@
-import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { t } from 'i18next';
-import { useRef } from 'react';
 
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useClientId } from '../../hooks/useClientId';
 import { usePushPermission } from '../../hooks/usePushPermission';
 import { getErrorResponse } from '../../services/api/errors';
-import type { OfferRequest } from '../../services/api/generated';
 import { createOfferMutation } from '../../services/api/generated/@tanstack/react-query.gen';
 import { formatPrice } from '../../utils/format';
 
@@ -24,12 +22,12 @@ interface CreateOfferControls {
 export function useCreateOffer(workId: string, callbacks: OfferCallbacks): CreateOfferControls {
   const showSnackbar = useSnackbar();
   const { promptForPushOnce } = usePushPermission();
-  const unconfirmedRequest = useRef<OfferRequest>(null);
+  const { addClientId, resetClientId } = useClientId();
 
   const { mutate, isPending } = useApiMutation({
     ...createOfferMutation(),
     onSuccess({ isHighestBidder, highestOffer }) {
-      unconfirmedRequest.current = null;
+      resetClientId();
       const { Success, Warning } = Haptics.NotificationFeedbackType;
       void Haptics.notificationAsync(isHighestBidder ? Success : Warning);
       const messageKey = isHighestBidder ? 'auctions.offer.accepted' : 'auctions.offer.answered';
@@ -48,12 +46,7 @@ export function useCreateOffer(workId: string, callbacks: OfferCallbacks): Creat
   });
 
   function sendOffer(amount: number, maximumAmount?: number): void {
-    const previous = unconfirmedRequest.current;
-    // The server may have recorded an offer whose response was lost, so a retry keeps its clientId.
-    const isRetry = previous?.amount === amount && previous.maximumAmount === maximumAmount;
-    const body = isRetry ? previous : { amount, maximumAmount, clientId: randomUUID() };
-    unconfirmedRequest.current = body;
-    mutate({ path: { id: workId }, body });
+    mutate({ path: { id: workId }, body: addClientId({ amount, maximumAmount }) });
   }
 
   return { sendOffer, isPending };

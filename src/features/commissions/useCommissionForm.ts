@@ -7,6 +7,7 @@ import { type PhotoUploads, usePhotoUploads } from '../../components/photos/useP
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useClientId } from '../../hooks/useClientId';
 import { usePushPermission } from '../../hooks/usePushPermission';
 import { useUnsavedInputGuard } from '../../hooks/useUnsavedInputGuard';
 import { createCommissionMutation } from '../../services/api/generated/@tanstack/react-query.gen';
@@ -18,7 +19,7 @@ export const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 const MAXIMUM_IMAGE_COUNT = 5;
 const DEFAULT_DEADLINE_DAYS = 30;
 
-const formSchema = zCommissionInput.omit({ artistId: true, refImagePaths: true });
+const formSchema = zCommissionInput.omit({ artistId: true, refImagePaths: true, clientId: true });
 type FormValues = z.infer<typeof formSchema>;
 
 export type CommissionFormControl = Control<FormValues, unknown, FormValues>;
@@ -35,6 +36,7 @@ export function useCommissionForm(artistId: string): CommissionFormState {
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
   const { promptForPushOnce } = usePushPermission();
+  const { addClientId } = useClientId();
   const uploads = usePhotoUploads({ purpose: 'commission', maximumCount: MAXIMUM_IMAGE_COUNT });
   const form = useForm({
     resolver: createFormResolver(formSchema),
@@ -60,7 +62,7 @@ export function useCommissionForm(artistId: string): CommissionFormState {
 
   function sendCommission(values: FormValues): void {
     if (uploads.status === 'uploaded') {
-      creation.mutate({ body: { ...values, artistId, refImagePaths: uploads.paths } });
+      creation.mutate({ body: addClientId({ ...values, artistId, refImagePaths: uploads.paths }) });
     } else {
       const hasFailed = uploads.status === 'failed';
       showSnackbar(t(hasFailed ? 'photos.resolveFailedUploads' : 'photos.waitForUploads'));
