@@ -45,6 +45,21 @@ test('Publish sends the values of all three steps', async () => {
   });
 });
 
+test('a retry after a lost create response repeats the clientId', async () => {
+  fakeServer.setRoute('POST /works', () => NETWORK_FAILURE);
+  await fillNewListing();
+  await pressButton('Publish');
+  await screen.findByText('Check your connection and try again.');
+  serveEditorRoutes();
+
+  await pressButton('Publish');
+
+  await screen.findByText('Your work is on sale.');
+  const [firstRequest, retry] = fakeServer.getRequests('POST /works');
+  expect(firstRequest?.body).toHaveProperty('clientId', expect.any(String));
+  expect(retry?.body).toEqual(firstRequest?.body);
+});
+
 test('a retry after a failed publish creates no second draft', async () => {
   fakeServer.setRoute('POST /works/work-1/publish', () => NETWORK_FAILURE);
   await fillNewListing();
@@ -103,6 +118,19 @@ test('an auction sends its pricing and no fixed price', async () => {
     startPrice: 100_000,
     minIncrement: 5_000,
     durationDays: 8,
+  });
+});
+
+test('an auction with only a starting price gets the default increment and duration', async () => {
+  serveEditorRoutes(createDraft({ saleType: 'auction', startPrice: 5_000 }));
+  await renderApp('editor/work-1');
+  await openStep('Price');
+
+  await pressButton('Publish');
+
+  expect(await waitForRequestBody('PATCH /works/work-1')).toMatchObject({
+    minIncrement: 1_000,
+    durationDays: 7,
   });
 });
 

@@ -15,7 +15,7 @@ export function ListingEditorScreen({ route }: ScreenProps<'ListingEditor'>): Re
   const source = useEditorSource(workId);
   const work = source.data?.work;
   if (source.data && (!work || work.allowedActions.includes('edit'))) {
-    return <ListingEditor {...source.data} />;
+    return <ListingEditor source={source.data} />;
   }
   return (
     <EditorFrame isNewWork={!workId}>

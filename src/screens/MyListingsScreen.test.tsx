@@ -5,11 +5,12 @@ import { createPage } from '../../dev/testing/fixtures';
 import { createDraft, createOwnWork } from '../../dev/testing/listings';
 import { pressButton } from '../../dev/testing/pressButton';
 import { renderApp } from '../../dev/testing/renderApp';
-import type { WorkSummary } from '../services/api/generated';
+import type { ListingSummary } from '../services/api/generated';
 
-const DRAFT = createDraft({ title: 'Sunset' });
+const DRAFT = { ...createDraft({ title: 'Sunset' }), openRequestCount: 0 };
+const WITHDRAWN_WORK = { ...createOwnWork({ status: 'withdrawn' }), openRequestCount: 0 };
 
-function serveListings(worksByGroup: Record<string, WorkSummary[]>) {
+function serveListings(worksByGroup: Record<string, ListingSummary[]>) {
   fakeServer.setRoute('GET /me/listings', ({ query }) =>
     createPage(worksByGroup[query.group] ?? []),
   );
@@ -17,7 +18,7 @@ function serveListings(worksByGroup: Record<string, WorkSummary[]>) {
 
 beforeEach(() => {
   fakeServer.setRoute('GET /me/listing-counts', () => ({ draft: 1, active: 0, sold: 0, ended: 1 }));
-  serveListings({ draft: [DRAFT], ended: [createOwnWork({ status: 'withdrawn' })] });
+  serveListings({ draft: [DRAFT], ended: [WITHDRAWN_WORK] });
 });
 
 test('the Ended tab labels a withdrawn work', async () => {
@@ -59,6 +60,35 @@ test('a deleted draft leaves the list', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByText('No drafts')).toBeOnTheScreen();
+});
+
+test('search text is sent as the query of the open tab', async () => {
+  await renderApp('my-listings?tab=sold');
+
+  await userEvent.paste(await screen.findByRole('searchbox'), ' moon ');
+
+  await screen.findByText('No titles match in this tab');
+  const { query } = fakeServer.getRequests('GET /me/listings').at(-1) ?? {};
+  expect(query).toEqual({ group: 'sold', query: 'moon' });
+});
+
+test('Show all clears a search without matches', async () => {
+  await renderApp('my-listings?tab=sold');
+  await userEvent.paste(await screen.findByRole('searchbox'), 'moon');
+
+  await pressButton('Show all');
+
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+});
+
+test('a work’s open requests link to the Selling tab', async () => {
+  serveListings({ active: [{ ...createOwnWork(), openRequestCount: 2 }] });
+  fakeServer.setRoute('GET /transactions', () => createPage([]));
+  await renderApp('my-listings');
+
+  await userEvent.press(await screen.findByText('Answer 2 purchase requests'));
+
+  expect(await screen.findByRole('tab', { name: /Selling/ })).toBeSelected();
 });
 
 test('a failed request shows the error state', async () => {

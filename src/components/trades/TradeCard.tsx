@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NextStepRow } from './NextStepRow';
 import type { TradeSubject } from './tradeSubject';
 import { spacing } from '../../constants/theme';
 import { formatPrice } from '../../utils/format';
 import { AppText } from '../AppText';
-import { Card, Divider } from '../Card';
-import { Icon } from '../Icon';
+import { Card } from '../Card';
 import { Thumbnail } from '../RemoteImage';
 import { SkeletonBlock, SkeletonGroup, SkeletonLines } from '../states/Skeleton';
 import { Touchable } from '../Touchable';
@@ -50,18 +50,7 @@ export function TradeCard({
             </AppText>
           </View>
         </View>
-        {Boolean(nextStep) && (
-          <>
-            <Divider />
-            <View style={[styles.row, styles.nextStep]}>
-              <Icon name="time-outline" size={16} color="primary" />
-              <AppText variant="secondary" weight="semiBold" color="primary" style={styles.text}>
-                {nextStep}
-              </AppText>
-              <Icon name="chevron-forward" size={16} color="onSurfaceVariant" />
-            </View>
-          </>
-        )}
+        {Boolean(nextStep) && <NextStepRow>{nextStep}</NextStepRow>}
       </Card>
     </Touchable>
   );
@@ -83,7 +72,6 @@ export function TradeCardsSkeleton({ cardCount = 4 }: { cardCount?: number }): R
 const styles = StyleSheet.create({
   card: { marginHorizontal: spacing.lg, marginTop: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  nextStep: { gap: spacing.sm },
   text: { flex: 1, gap: 2 },
   titleRow: {
     flexDirection: 'row',

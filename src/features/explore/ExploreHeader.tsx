@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { FilterChips, type FilterChipsProps } from './FilterChips';
 import { getFilterLabels } from './filters';
-import { SearchField } from './SearchField';
-import type { SearchInput } from './useSearchInput';
+import { recordSearch, type SearchInput } from './useSearchInput';
 import { Button } from '../../components/Button';
 import { CountBadge } from '../../components/CountBadge';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { SearchField } from '../../components/works/SearchField';
 import { CONTROL_HEIGHT, radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 
@@ -31,7 +31,14 @@ export function ExploreHeader({
     <View style={styles.header}>
       <View style={styles.searchRow}>
         <View style={styles.searchField}>
-          <SearchField searchInput={searchInput} />
+          <SearchField
+            search={searchInput}
+            placeholder={t('explore.searchPlaceholder')}
+            autoFocus={searchInput.isHistoryVisible}
+            onFocus={searchInput.startEditing}
+            // Results appear during typing, so many searches end without a submit.
+            onBlur={() => recordSearch(searchInput.textStore.getValue())}
+          />
         </View>
         {searchInput.isHistoryVisible ? (
           <Button

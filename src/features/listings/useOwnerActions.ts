@@ -6,6 +6,7 @@ import type { ButtonProps } from '../../components/Button';
 import { useConfirmation } from '../../context/ConfirmationContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useClientId } from '../../hooks/useClientId';
 import type { WorkDetail } from '../../services/api/generated';
 import {
   relistWorkMutation,
@@ -21,6 +22,7 @@ export function useOwnerActions(work: WorkDetail): ButtonProps[] {
   const navigation = useAppNavigation();
   const openEditor = useOpenEditor();
   const requestConfirmation = useConfirmation();
+  const { addClientId, resetClientId } = useClientId();
   const path = { id: work.id };
   const deletion = useDeleteDraft(work, closeScreen);
   const withdrawal = useApiMutation({
@@ -30,7 +32,10 @@ export function useOwnerActions(work: WorkDetail): ButtonProps[] {
   const relisting = useApiMutation({
     ...relistWorkMutation(),
     successMessage: t('listings.owner.relisted'),
-    onSuccess: (draft) => openEditor(draft.id),
+    onSuccess(draft) {
+      resetClientId();
+      openEditor(draft.id);
+    },
   });
 
   function closeScreen(): void {
@@ -70,7 +75,7 @@ export function useOwnerActions(work: WorkDetail): ButtonProps[] {
     relist: {
       label: t('listings.owner.relist'),
       isLoading: relisting.isPending,
-      onPress: () => relisting.mutate({ path }),
+      onPress: () => relisting.mutate({ path, body: addClientId({}) }),
     },
   };
   return ACTIONS_IN_DISPLAY_ORDER.filter((action) => work.allowedActions.includes(action)).map(

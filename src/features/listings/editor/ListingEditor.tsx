@@ -8,22 +8,16 @@ import { EditorFrame } from './EditorFrame';
 import { PhotosStep } from './PhotosStep';
 import { PriceStep } from './PriceStep';
 import { StepIndicator } from './StepIndicator';
+import type { EditorSource } from './useEditorSource';
 import { useListingEditor } from './useListingEditor';
 import { AppText } from '../../../components/AppText';
 import { FormLayout } from '../../../components/forms/FormLayout';
 import { HeaderButton } from '../../../components/layout/HeaderButton';
 import { spacing } from '../../../constants/theme';
-import type { Region, WorkDetail } from '../../../services/api/generated';
 
-interface ListingEditorProps {
-  /** Undefined for a new work. */
-  work: WorkDetail | undefined;
-  userRegion: Region;
-}
-
-export function ListingEditor({ work, userRegion }: ListingEditorProps): ReactElement {
+export function ListingEditor({ source }: { source: EditorSource }): ReactElement {
   const { t } = useTranslation();
-  const editor = useListingEditor(work, userRegion);
+  const editor = useListingEditor(source);
   const { step, isPublished, pendingMode } = editor;
   const headerSaveMode = isPublished ? 'complete' : 'draft';
   const saveButton = (
@@ -36,7 +30,7 @@ export function ListingEditor({ work, userRegion }: ListingEditorProps): ReactEl
     />
   );
   return (
-    <EditorFrame isNewWork={!work} actions={saveButton}>
+    <EditorFrame isNewWork={!source.work} actions={saveButton}>
       {/* The key starts each step scrolled to its top. */}
       <FormLayout
         key={step}

@@ -10,6 +10,7 @@ import type {
 } from '../../../services/api/generated';
 
 const DEFAULT_DURATION_DAYS = 7;
+const DEFAULT_MINIMUM_INCREMENT = 1_000;
 
 /** Sizes and the year stay text, so that input such as "60." survives while it is typed. */
 export interface ListingValues {
@@ -60,7 +61,7 @@ export function createListingValues(
     saleType: work?.saleType ?? 'fixed',
     price: work?.price ?? null,
     startPrice: work?.startPrice ?? null,
-    minIncrement: work?.minIncrement ?? null,
+    minIncrement: work?.minIncrement ?? DEFAULT_MINIMUM_INCREMENT,
     durationDays: work?.durationDays ?? DEFAULT_DURATION_DAYS,
   };
 }

@@ -1,13 +1,16 @@
 import { useRoute } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { consumeInputBackup, type InputBackup } from './inputBackup';
 import { useIsSignedIn } from '../../../hooks/useSession';
 import { getWork, type Region, type WorkDetail } from '../../../services/api/generated';
 import { getCurrentUserOptions } from '../../../services/api/generated/@tanstack/react-query.gen';
 
-interface EditorSource {
+export interface EditorSource {
+  /** Undefined for a new work. */
   work: WorkDetail | undefined;
   userRegion: Region;
+  backup: InputBackup | null;
 }
 
 /**
@@ -20,7 +23,7 @@ export function useEditorSource(workId: string | undefined): UseQueryResult<Edit
     async queryFn({ client }) {
       const user = await client.ensureQueryData(getCurrentUserOptions());
       const work = workId ? (await getWork({ path: { id: workId } })).data : undefined;
-      return { work, userRegion: user.region };
+      return { work, userRegion: user.region, backup: await consumeInputBackup(workId) };
     },
     enabled: useIsSignedIn(),
     // A new work needs only the cached account, so it can be started offline.

@@ -9,7 +9,9 @@ import {
   getFieldsToValidate,
   type SaveMode,
 } from './editorSteps';
+import { useInputBackup } from './inputBackup';
 import { createListingValues, createWorkBody, type ListingForm } from './listingForm';
+import type { EditorSource } from './useEditorSource';
 import { type StepNavigation, useEditorStep } from './useEditorStep';
 import { useListingForm } from './useListingForm';
 import { useSaveListing } from './useSaveListing';
@@ -17,7 +19,6 @@ import { type PhotoUploads, usePhotoUploads } from '../../../components/photos/u
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useUnsavedInputGuard } from '../../../hooks/useUnsavedInputGuard';
 import { getErrorResponse } from '../../../services/api/errors';
-import type { Region, WorkDetail } from '../../../services/api/generated';
 import { applyFieldErrors } from '../../../utils/forms';
 
 const MAXIMUM_PHOTO_COUNT = 10;
@@ -36,14 +37,12 @@ export interface ListingEditorState extends StepNavigation {
   submitListing(mode: SaveMode): Promise<void>;
 }
 
-export function useListingEditor(
-  work: WorkDetail | undefined,
-  userRegion: Region,
-): ListingEditorState {
+export function useListingEditor({ work, userRegion, backup }: EditorSource): ListingEditorState {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const steps = useEditorStep();
   const form = useListingForm(createListingValues(work, userRegion));
+  useInputBackup(work?.id, form, backup);
   const uploads = usePhotoUploads({
     purpose: 'work',
     maximumCount: MAXIMUM_PHOTO_COUNT,

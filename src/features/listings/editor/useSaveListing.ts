@@ -1,8 +1,10 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SaveMode } from './editorSteps';
+import { deleteInputBackup } from './inputBackup';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -36,7 +38,8 @@ export function useSaveListing(
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
   const { promptForPushOnce } = usePushPermission();
-  // Kept across attempts, so that a retry after a failed publish creates no second draft.
+  // Kept across attempts, so that a retry creates no second draft.
+  const [clientId] = useState(randomUUID);
   const workId = useRef(initialWork?.id);
   const hasAttemptedPublish = useRef(false);
 
@@ -50,7 +53,7 @@ export function useSaveListing(
     }
     const { data: work } = workId.current
       ? await updateWork({ path: { id: workId.current }, body })
-      : await createWork({ body });
+      : await createWork({ body: { ...body, clientId } });
     workId.current = work.id;
     if (mode === 'draft' || !work.allowedActions.includes('publish')) {
       return work;
@@ -75,6 +78,8 @@ export function useSaveListing(
     mutationFn: saveListing,
     handleError,
     onSuccess(work) {
+      // A backup exists if the request finished while the app was in the background.
+      void deleteInputBackup(initialWork?.id);
       // If the user left during the request, these actions would remove another screen.
       if (navigation.isFocused()) {
         closeEditor(work);

@@ -1,41 +1,47 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 
-import { recordSearch, type SearchInput } from './useSearchInput';
-import { IconButton } from '../../components/IconButton';
-import { SearchBox } from '../../components/works/SearchBox';
+import { SearchBox } from './SearchBox';
 import { CONTROL_HEIGHT, fontFamilies, typography } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+import type { SearchText } from '../../hooks/useSearchText';
+import { IconButton } from '../IconButton';
 
-export function SearchField({ searchInput }: { searchInput: SearchInput }): ReactElement {
+interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onFocus' | 'onBlur'> {
+  search: SearchText;
+  placeholder: string;
+}
+
+export function SearchField({
+  search,
+  placeholder,
+  ...inputProps
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
-  const { textStore, isHistoryVisible, startEditing, changeText, submitText } = searchInput;
+  const { textStore, changeText, submitText } = search;
   const text = useSyncExternalStore(textStore.subscribe, textStore.getValue);
   return (
     <SearchBox>
       <TextInput
         role="searchbox"
-        aria-label={t('explore.searchPlaceholder')}
-        placeholder={t('explore.searchPlaceholder')}
+        aria-label={placeholder}
+        placeholder={placeholder}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={2}
-        autoFocus={isHistoryVisible}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
         value={text}
         onChangeText={changeText}
-        onFocus={startEditing}
-        // Results appear during typing, so many searches end without a submit.
-        onBlur={() => recordSearch(textStore.getValue())}
         onSubmitEditing={() => submitText(text)}
         style={styles.input}
+        {...inputProps}
       />
       {text !== '' && (
         <IconButton

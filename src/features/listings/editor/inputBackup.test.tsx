@@ -1,0 +1,78 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { fillFields } from '../../../../dev/testing/accountForms';
+import { openStep, serveEditorRoutes } from '../../../../dev/testing/listings';
+import { pressButton } from '../../../../dev/testing/pressButton';
+import { renderApp } from '../../../../dev/testing/renderApp';
+
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
+
+beforeEach(() => {
+  serveEditorRoutes();
+  jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+async function setAppState(state: AppStateStatus) {
+  await act(async () => appStateListeners.forEach((listener) => listener(state)));
+}
+
+async function typeTitleAndEnterBackground(path = 'editor') {
+  const services = await renderApp(path);
+  await openStep('Details');
+  await fillFields({ Title: 'Sunset' });
+  await setAppState('background');
+  return services;
+}
+
+async function restartInEditor(path = 'editor') {
+  screen.unmount();
+  await renderApp(path);
+  await openStep('Details');
+}
+
+test.each(['editor', 'editor/work-1'])('%s restores its input after a restart', async (path) => {
+  await typeTitleAndEnterBackground(path);
+
+  await restartInEditor(path);
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Sunset');
+});
+
+test('closing with restored input asks for confirmation', async () => {
+  await typeTitleAndEnterBackground();
+  await restartInEditor();
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('another work’s input is not restored', async () => {
+  await typeTitleAndEnterBackground('editor/work-1');
+
+  await restartInEditor();
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
+
+test('a return to the foreground deletes the backup', async () => {
+  await typeTitleAndEnterBackground();
+  await setAppState('active');
+
+  await restartInEditor();
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
+
+test('sign-out deletes the backup', async () => {
+  const { session } = await typeTitleAndEnterBackground();
+  await act(() => session.signOut());
+
+  await restartInEditor();
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
