@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { fakeServer, NETWORK_FAILURE } from '../../dev/testing/fakeServer';
-import { createUserSummary } from '../../dev/testing/fixtures';
+import { createImage, createUserSummary } from '../../dev/testing/fixtures';
 import { pressButton } from '../../dev/testing/pressButton';
 import { emitServerEvent, renderApp, setOnline } from '../../dev/testing/renderApp';
 import {
@@ -10,6 +11,7 @@ import {
   createTransaction,
   PROMISED_FIELDS,
   SELLER_VIEW,
+  serveCommission,
   serveTransaction,
 } from '../../dev/testing/tradeFixtures';
 import type { TransactionDetail } from '../services/api/generated';
@@ -100,6 +102,30 @@ test('a quote above the budget is pointed out to the buyer', async () => {
   await renderTransaction({ ...PROMISED_FIELDS, origin: 'commission', commissionBudget: 40_000 });
 
   expect(screen.getByText(/₩10,000 above your budget of ₩40,000/)).toBeOnTheScreen();
+});
+
+test('a new timeline step is announced', async () => {
+  await renderTransaction();
+  serveTransaction(PROMISED_FIELDS);
+
+  await emitServerEvent({ type: 'transaction.updated', transactionId: 'transaction-1' });
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('Payment and delivery'),
+    ),
+  );
+});
+
+test('a commission’s transaction shows the first reference image', async () => {
+  const cover = createImage('reference-1');
+  serveCommission({ cover });
+
+  await renderTransaction({ origin: 'commission', work: null, commissionId: 'commission-1' });
+
+  await waitFor(() =>
+    expect(screen.UNSAFE_queryAllByProps({ recyclingKey: cover.path })).not.toEqual([]),
+  );
 });
 
 test('a completed transaction shows the received rating', async () => {

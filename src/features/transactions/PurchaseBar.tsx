@@ -1,9 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PurchaseSheet } from './PurchaseSheet';
+import { useChangeAnnouncement } from './useChangeAnnouncement';
 import { AppText } from '../../components/AppText';
 import { BottomBar, ButtonRow } from '../../components/layout/BottomBar';
 import { ActionButton } from '../../components/trades/ActionButton';
@@ -54,19 +55,6 @@ function UnavailableStatus({ work }: { work: WorkDetail }): ReactElement {
   );
 }
 
-function usePriceAnnouncement(price: number | null): void {
-  const { t } = useTranslation();
-  const previousPrice = useRef(price);
-  useEffect(() => {
-    if (price !== null && price !== previousPrice.current) {
-      AccessibilityInfo.announceForAccessibility(
-        t('transactions.purchase.priceAnnouncement', { price: formatPrice(price) }),
-      );
-    }
-    previousPrice.current = price;
-  }, [price, t]);
-}
-
 /** The bottom bar of another user's work, unless it is a running auction. */
 export function PurchaseBar({ work }: { work: WorkDetail }): ReactElement {
   const { t } = useTranslation();
@@ -74,7 +62,11 @@ export function PurchaseBar({ work }: { work: WorkDetail }): ReactElement {
   const { id, transactionId } = work;
   const price = work.saleType === 'fixed' ? work.price : null;
   const canRequest = !transactionId && price !== null && work.allowedActions.includes('request');
-  usePriceAnnouncement(price);
+  useChangeAnnouncement(
+    price === null
+      ? null
+      : t('transactions.purchase.priceAnnouncement', { price: formatPrice(price) }),
+  );
 
   // A declined request changes the viewer's transactionId without a work.updated event.
   useRealtimeEvent('transaction.updated', (event) => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getTimelineSteps, type TimelineStep } from './timelineSteps';
+import { useChangeAnnouncement } from './useChangeAnnouncement';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -51,8 +52,10 @@ function TimelineRow({ step, isLast }: { step: TimelineStep; isLast: boolean }):
 
 export function Timeline({ transaction }: { transaction: TransactionDetail }): ReactElement {
   const steps = getTimelineSteps(transaction);
+  const latestStep = steps.filter((step) => step.status !== 'upcoming').at(-1);
+  useChangeAnnouncement(joinDetails(latestStep?.title, latestStep?.detail));
   return (
-    <Card role="list" aria-live="polite" style={useStyles().card}>
+    <Card role="list" style={useStyles().card}>
       {steps.map((step, index) => (
         <TimelineRow key={index} step={step} isLast={index === steps.length - 1} />
       ))}

@@ -6,7 +6,9 @@ import { TradeOverview } from '../../components/trades/TradeOverview';
 import { getTransactionSubject } from '../../components/trades/tradeSubject';
 import { TransactionStatePill } from '../../components/trades/TransactionStatePill';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useScreenQuery } from '../../hooks/useScreenQuery';
 import type { TransactionDetail } from '../../services/api/generated';
+import { getCommissionOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { formatPrice } from '../../utils/format';
 
 interface TransactionProps {
@@ -16,6 +18,11 @@ interface TransactionProps {
 export function TransactionOverview({ transaction }: TransactionProps): ReactElement {
   const navigation = useAppNavigation();
   const { work, commissionId } = transaction;
+  // Reference images are private, and only the commission's own response has their signed URLs.
+  const { data: commission } = useScreenQuery({
+    ...getCommissionOptions({ path: { id: commissionId ?? '' } }),
+    enabled: commissionId !== null,
+  });
 
   function openSubject(): void {
     if (work) {
@@ -27,7 +34,7 @@ export function TransactionOverview({ transaction }: TransactionProps): ReactEle
 
   return (
     <TradeOverview
-      subject={getTransactionSubject(transaction)}
+      subject={{ ...getTransactionSubject(transaction), image: (work ?? commission)?.cover }}
       statePill={<TransactionStatePill state={transaction.state} />}
       parties={transaction}
       onSubjectPress={work || commissionId ? openSubject : undefined}
