@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 
+import { advanceTime } from '../dev/testing/advanceTime';
 import { createAuction, getTimeAfter } from '../dev/testing/auctionFixtures';
-import { advanceTime } from '../dev/testing/chat';
 import { fakeServer } from '../dev/testing/fakeServer';
 import { createPage } from '../dev/testing/fixtures';
 import { renderApp, setOnline } from '../dev/testing/renderApp';

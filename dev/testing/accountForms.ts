@@ -26,8 +26,3 @@ export async function waitForRequestBody(route: string): Promise<unknown> {
   await waitFor(() => expect(fakeServer.getRequests(route)).not.toHaveLength(0));
   return fakeServer.getRequests(route).at(-1)?.body;
 }
-
-export async function submitSignInForm(): Promise<void> {
-  await fillFields({ Email: 'buyer@example.com', Password: 'a long password' });
-  await pressButton('Sign in');
-}

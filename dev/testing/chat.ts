@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { advanceTime } from './advanceTime';
 import { fakeServer } from './fakeServer';
 import { FakeWebSocket } from './FakeWebSocket';
 import { createImage, createPage, createUserSummary } from './fixtures';
@@ -57,10 +58,6 @@ export function serveChat(
   fakeServer.setRoute('POST /conversations', () => ({ id: 'conversation-1' }));
   fakeServer.setRoute('POST /conversations/conversation-1/read', () => null);
   fakeServer.setRoute(MESSAGES_ROUTE, () => createPage(messages));
-}
-
-export async function advanceTime(durationMs: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Opens the chat that `serveChat` set up, and waits until it is loaded and connected. */

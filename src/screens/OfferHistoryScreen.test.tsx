@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../../dev/testing/advanceTime';
 import { createAuction, createOfferEvent } from '../../dev/testing/auctionFixtures';
 import { fakeServer } from '../../dev/testing/fakeServer';
 import { createPage } from '../../dev/testing/fixtures';
@@ -53,11 +54,11 @@ test('offer.new during the initial fetch adds the offer', async () => {
   const staleResponse = new Promise((resolve) => setTimeout(resolve, 5000, createPage([])));
   fakeServer.setRoute('GET /works/work-1/offers', () => staleResponse);
   await renderApp('works/work-1/offers');
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTime(1000);
   serveOffers([OFFER]);
 
   await emitServerEvent(createOfferEvent());
-  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await advanceTime(5000);
 
   expect(await screen.findByText('Q***')).toBeOnTheScreen();
 });

@@ -1,12 +1,17 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { fillFields, submitSignInForm, waitForRequestBody } from '../../dev/testing/accountForms';
+import { fillFields, waitForRequestBody } from '../../dev/testing/accountForms';
 import { FakeFailure, fakeServer, NETWORK_FAILURE } from '../../dev/testing/fakeServer';
 import { createWork } from '../../dev/testing/fixtures';
 import { pressButton } from '../../dev/testing/pressButton';
 import { renderApp, setOnline } from '../../dev/testing/renderApp';
 
 const renderSignIn = () => renderApp('sign-in', { user: null });
+
+async function submitSignInForm(): Promise<void> {
+  await fillFields({ Email: 'buyer@example.com', Password: 'a long password' });
+  await pressButton('Sign in');
+}
 
 test('the title names the action that opened the screen', async () => {
   await renderApp('', { user: null });
@@ -44,7 +49,7 @@ test('signing in stores the refresh token in the token store', async () => {
 
 test('the return key submits a trimmed email and an untrimmed password', async () => {
   await renderSignIn();
-  await fillFields({ Email: ' buyer@example.com ' });
+  await fillFields({ Email: ' \u202Abuyer@example.com\u202C ' });
 
   await userEvent.type(screen.getByLabelText('Password'), ' a ', { submitEditing: true });
 

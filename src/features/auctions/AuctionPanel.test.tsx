@@ -1,6 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { advanceTime } from '../../../dev/testing/advanceTime';
 import {
   createAuction,
   createOfferEvent,
@@ -19,7 +20,7 @@ test.each([
   const deviceEndTime = Date.now() + 125_000;
   await renderAuction({ endsAt: getTimeAfter(offset + 125) });
 
-  await act(() => jest.advanceTimersByTimeAsync(deviceEndTime - 119_500 - Date.now()));
+  await advanceTime(deviceEndTime - 119_500 - Date.now());
 
   expect(screen.getByRole('timer')).toHaveTextContent('00hr02min00sec');
 });
@@ -41,7 +42,7 @@ test('a running auction shows its end time', async () => {
 test('a countdown tick announces nothing', async () => {
   await renderAuction();
 
-  await act(() => jest.advanceTimersByTimeAsync(3000));
+  await advanceTime(3000);
 
   expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
 });
@@ -64,7 +65,7 @@ test('a response that predates offer.new does not restore the old price', async 
   fakeServer.setRoute('GET /works/work-1', () => createAuction({ currentPrice: 140_000 }));
 
   await emitServerEvent(createOfferEvent());
-  await act(() => jest.advanceTimersByTimeAsync(3000));
+  await advanceTime(3000);
 
   expect(screen.getByText('₩140,000')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
+import { advanceTime } from '../../../dev/testing/advanceTime';
 import {
   createOfferEvent,
   getTimeAfter,
@@ -165,7 +166,7 @@ describe('sending an offer', () => {
   test('Offer disappears at endsAt, before the auction is closed', async () => {
     await renderAuction({ endsAt: getTimeAfter(5) });
 
-    await act(() => jest.advanceTimersByTimeAsync(6000));
+    await advanceTime(6000);
 
     expect(screen.queryByRole('button', { name: 'Offer' })).not.toBeOnTheScreen();
   });

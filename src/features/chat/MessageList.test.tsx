@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { advanceTime } from '../../../dev/testing/advanceTime';
 import {
-  advanceTime,
   createMessage,
   getBubbleLabels,
   MESSAGES_ROUTE,

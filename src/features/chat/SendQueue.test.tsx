@@ -4,9 +4,9 @@ import { act, screen, userEvent, waitFor, within } from '@testing-library/react-
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from './requestAcknowledgement';
 import { MAXIMUM_RETRY_DELAY_MS } from './SendQueue';
 import { readSendQueue } from './sendQueueStorage';
+import { advanceTime } from '../../../dev/testing/advanceTime';
 import {
   acknowledgeMessage,
-  advanceTime,
   createSentMessage,
   getBubbleLabels,
   getSentMessages,

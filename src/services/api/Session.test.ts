@@ -4,6 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { configureApiClient } from './configureApiClient';
 import { Session } from './Session';
+import { advanceTime } from '../../../dev/testing/advanceTime';
 import { getSentMessages, renderChat, sendText, serveChat } from '../../../dev/testing/chat';
 import { createFakeDevice } from '../../../dev/testing/fakeDevice';
 import { FAKE_API_URL, fakeServer, NETWORK_FAILURE } from '../../../dev/testing/fakeServer';
@@ -45,7 +46,7 @@ async function switchAccountsWithPendingWork() {
   await act(() => services.session.signIn(createAuthResult({ user: SECOND_USER })));
   await setOnline(true);
   completeRequest();
-  await act(() => jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS));
+  await advanceTime(CACHE_WRITE_DELAY_MS);
   return services;
 }
 
