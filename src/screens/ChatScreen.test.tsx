@@ -83,6 +83,16 @@ describe('composer', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
+  test('1,001 characters announce the limit', async () => {
+    await renderChat();
+
+    fireEvent.changeText(screen.getByLabelText('Message'), '가'.repeat(1001));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Use at most 1,000 characters.',
+    );
+  });
+
   test('a keystroke does not re-render the list', async () => {
     await renderChat();
     const listProps = screen.UNSAFE_getAllByType(FlatList).at(-1).props;

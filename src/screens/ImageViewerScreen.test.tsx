@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Gallery } from 'react-native-zoom-toolkit';
 
 import { fakeServer } from '../../dev/testing/fakeServer';
@@ -22,6 +23,12 @@ test('Next photo stops at the last photo', async () => {
 
   expect(screen.getByText('3 / 3')).toBeOnTheScreen();
   expect(screen.getByLabelText('Next photo')).toBeDisabled();
+});
+
+test('Next photo announces the new position', async () => {
+  await userEvent.press(screen.getByLabelText('Next photo'));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Photo 3 of 3');
 });
 
 test('Close returns to the work', async () => {

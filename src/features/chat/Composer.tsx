@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { BottomBar } from '../../components/layout/BottomBar';
 import { fontFamilies, radii, spacing, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import { usePushPermission } from '../../hooks/usePushPermission';
 import { zMessageSendFrame } from '../../services/api/generated/zod.gen';
 import { countCharacters, normalizeText } from '../../utils/text';
@@ -26,6 +27,9 @@ export function Composer({ recipientId }: { recipientId: string }): ReactElement
   const [draft, setDraft] = useState(queue.draftByRecipientId.get(recipientId) ?? '');
   const characterCount = countCharacters(draft);
   const isTooLong = characterCount > CHARACTER_LIMIT;
+  useChangeAnnouncement(
+    isTooLong ? t('validation.maximumLength', { count: CHARACTER_LIMIT }) : null,
+  );
 
   function updateDraft(text: string): void {
     queue.draftByRecipientId.set(recipientId, text);
@@ -41,7 +45,7 @@ export function Composer({ recipientId }: { recipientId: string }): ReactElement
   return (
     <BottomBar needsConnection={false}>
       {isTooLong && (
-        <AppText role="alert" aria-live="polite" variant="secondary" color="error" isCentered>
+        <AppText role="alert" variant="secondary" color="error" isCentered>
           {t('chat.tooLong', { count: characterCount, limit: CHARACTER_LIMIT })}
         </AppText>
       )}

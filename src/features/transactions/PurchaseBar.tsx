@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PurchaseSheet } from './PurchaseSheet';
-import { useChangeAnnouncement } from './useChangeAnnouncement';
 import { AppText } from '../../components/AppText';
 import { BottomBar, ButtonRow } from '../../components/layout/BottomBar';
 import { ActionButton } from '../../components/trades/ActionButton';
 import { ViewTransactionButton } from '../../components/trades/ViewTransactionButton';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import { useRealtimeEvent } from '../../hooks/useRealtime';
 import { useRequireAccount } from '../../hooks/useRequireAccount';
 import type { WorkDetail } from '../../services/api/generated';

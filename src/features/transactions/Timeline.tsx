@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getTimelineSteps, type TimelineStep } from './timelineSteps';
-import { useChangeAnnouncement } from './useChangeAnnouncement';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import type { TransactionDetail } from '../../services/api/generated';
 import { joinDetails } from '../../utils/format';
 import { formatDate } from '../../utils/formatTime';
