@@ -9,7 +9,7 @@ import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../context/ThemeContext';
 import { useBadgeCounts } from '../hooks/useBadgeCounts';
-import { useRequireAccount } from '../hooks/useRequireAccount';
+import { useOpenEditor } from '../hooks/useOpenEditor';
 
 const TABS = [
   { name: 'Home', icon: 'home' },
@@ -23,7 +23,7 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const requireAccount = useRequireAccount();
+  const openEditor = useOpenEditor();
   const { unreadMessageCount } = useBadgeCounts();
 
   function openTab(name: string): void {
@@ -32,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
       navigation.navigate(name);
     } else {
-      requireAccount({ action: 'sell' }, () => navigation.navigate('ListingEditor'));
+      openEditor();
     }
   }
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields } from '../../dev/testing/accountForms';
 import { serveArtist } from '../../dev/testing/artistFixtures';
 import { fakeServer } from '../../dev/testing/fakeServer';
 import { createWork } from '../../dev/testing/fixtures';
+import { fillFields } from '../../dev/testing/forms';
 import { pressButton } from '../../dev/testing/pressButton';
 import { renderApp } from '../../dev/testing/renderApp';
 import { tapPushNotification } from '../../dev/testing/tapPushNotification';

@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { fillFields, selectOption, waitForRequestBody } from '../../dev/testing/accountForms';
 import { fakeServer, NETWORK_FAILURE } from '../../dev/testing/fakeServer';
 import { createCurrentUser, createImage } from '../../dev/testing/fixtures';
+import { fillFields, selectOption, waitForRequestBody } from '../../dev/testing/forms';
 import { decodeFakeImage } from '../../dev/testing/photoMocks';
 import { pressButton } from '../../dev/testing/pressButton';
 import { emitServerEvent, renderApp } from '../../dev/testing/renderApp';

@@ -1,8 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { fillFields, selectOption, waitForRequestBody } from '../../dev/testing/accountForms';
 import { FakeFailure, fakeServer, NETWORK_FAILURE } from '../../dev/testing/fakeServer';
+import { fillFields, selectOption, waitForRequestBody } from '../../dev/testing/forms';
 import {
   addPhoto,
   createDraft,

@@ -6,7 +6,7 @@ import { Screen } from '../components/layout/Screen';
 import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { AuthGuard } from '../components/states/AuthGuard';
 import { ListingList } from '../features/listings/ListingList';
-import { useOpenEditor } from '../features/listings/useOpenEditor';
+import { useOpenEditor } from '../hooks/useOpenEditor';
 import type { ScreenProps } from '../navigation/types';
 import { zListingGroup } from '../services/api/generated/zod.gen';
 

@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { waitForRequestBody } from '../../dev/testing/accountForms';
 import { FakeFailure, fakeServer } from '../../dev/testing/fakeServer';
 import { createCurrentUser } from '../../dev/testing/fixtures';
+import { waitForRequestBody } from '../../dev/testing/forms';
 import { pressButton } from '../../dev/testing/pressButton';
 import { renderApp } from '../../dev/testing/renderApp';
 import { darkTheme } from '../constants/theme';

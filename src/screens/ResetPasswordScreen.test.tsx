@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, waitForRequestBody } from '../../dev/testing/accountForms';
 import { FakeFailure, fakeServer } from '../../dev/testing/fakeServer';
 import { createAuthResult } from '../../dev/testing/fixtures';
+import { fillFields, waitForRequestBody } from '../../dev/testing/forms';
 import { pressButton } from '../../dev/testing/pressButton';
 import { renderApp } from '../../dev/testing/renderApp';
 

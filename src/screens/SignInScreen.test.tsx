@@ -1,8 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { fillFields, waitForRequestBody } from '../../dev/testing/accountForms';
 import { FakeFailure, fakeServer, NETWORK_FAILURE } from '../../dev/testing/fakeServer';
 import { createWork } from '../../dev/testing/fixtures';
+import { fillFields, waitForRequestBody } from '../../dev/testing/forms';
 import { pressButton } from '../../dev/testing/pressButton';
 import { renderApp, setOnline } from '../../dev/testing/renderApp';
 

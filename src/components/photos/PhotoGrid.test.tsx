@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { waitForRequestBody } from '../../../dev/testing/accountForms';
 import { FakeFailure, fakeServer, NETWORK_FAILURE } from '../../../dev/testing/fakeServer';
+import { waitForRequestBody } from '../../../dev/testing/forms';
 import { addPhoto, openStep, serveEditorRoutes } from '../../../dev/testing/listings';
 import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';

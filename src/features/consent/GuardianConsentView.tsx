@@ -5,6 +5,7 @@ import { GuardianConsentForm } from './GuardianConsentForm';
 import { GuardianEmailBar } from './GuardianEmailBar';
 import { StateView } from '../../components/states/StateView';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useExploreAction } from '../../hooks/useExploreAction';
 import type { CurrentUser } from '../../services/api/generated';
 
 /** `children` are shown only with the form. */
@@ -14,6 +15,7 @@ export function GuardianConsentView({
 }: PropsWithChildren<{ user: CurrentUser }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const exploreAction = useExploreAction();
   if (!user.isBrowseOnly) {
     return (
       <>
@@ -36,10 +38,7 @@ export function GuardianConsentView({
           tone="warning"
           title={t('consent.withdrawn.title')}
           message={t('consent.withdrawn.message')}
-          action={{
-            label: t('common.exploreWorks'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
-          }}
+          action={exploreAction}
         />
         <GuardianEmailBar user={user} />
       </>

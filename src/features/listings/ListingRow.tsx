@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDeleteDraft } from './useDeleteDraft';
-import { useOpenEditor } from './useOpenEditor';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -14,6 +13,7 @@ import { TimeTag } from '../../components/works/TimeTag';
 import { WorkStatusPill } from '../../components/works/WorkStatusPill';
 import { spacing } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useOpenEditor } from '../../hooks/useOpenEditor';
 import type { ListingSummary } from '../../services/api/generated';
 import { formatPrice, joinDetails } from '../../utils/format';
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteDraft } from './useDeleteDraft';
-import { useOpenEditor } from './useOpenEditor';
 import type { ButtonProps } from '../../components/Button';
 import { useConfirmation } from '../../context/ConfirmationContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClientId } from '../../hooks/useClientId';
+import { useOpenEditor } from '../../hooks/useOpenEditor';
 import type { WorkDetail } from '../../services/api/generated';
 import {
   relistWorkMutation,

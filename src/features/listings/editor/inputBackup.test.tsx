@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
-import { fillFields } from '../../../../dev/testing/accountForms';
+import { fillFields } from '../../../../dev/testing/forms';
 import { openStep, serveEditorRoutes } from '../../../../dev/testing/listings';
 import { pressButton } from '../../../../dev/testing/pressButton';
 import { renderApp } from '../../../../dev/testing/renderApp';

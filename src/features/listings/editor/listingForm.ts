@@ -8,6 +8,7 @@ import type {
   WorkCreate,
   WorkDetail,
 } from '../../../services/api/generated';
+import { parseMeasurement } from '../../../utils/numbers';
 
 const DEFAULT_DURATION_DAYS = 7;
 const DEFAULT_MINIMUM_INCREMENT = 1_000;
@@ -32,17 +33,6 @@ export interface ListingValues {
 
 export type ListingFieldName = keyof ListingValues;
 export type ListingForm = UseFormReturn<ListingValues, unknown, unknown>;
-
-/** Reads "60.5", "60,5 cm", "1,200" or "2024년". Returns null if blank and NaN for other text. */
-export function parseMeasurement(text: string): number | null {
-  const numeral = text
-    .normalize('NFKC')
-    .trim()
-    .replace(/(\d)\s*(cm|년)$/i, '$1')
-    .replace(/,(?=\d{3}\b)/g, '')
-    .replace(',', '.');
-  return numeral === '' ? null : Number(numeral);
-}
 
 export function createListingValues(
   work: WorkDetail | undefined,

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { fillFields } from '../../../../dev/testing/accountForms';
 import { FakeFailure, fakeServer } from '../../../../dev/testing/fakeServer';
+import { fillFields } from '../../../../dev/testing/forms';
 import { createDraft, openStep, serveEditorRoutes } from '../../../../dev/testing/listings';
 import { pressButton } from '../../../../dev/testing/pressButton';
 import { renderApp } from '../../../../dev/testing/renderApp';

@@ -2,9 +2,10 @@ import dayjs from 'dayjs';
 import { t } from 'i18next';
 import { z } from 'zod';
 
-import { type ListingValues, parseMeasurement } from './listingForm';
+import type { ListingValues } from './listingForm';
 import { zSaleType, zWorkCreate } from '../../../services/api/generated/zod.gen';
 import { getServerTime } from '../../../services/api/serverClock';
+import { parseMeasurement } from '../../../utils/numbers';
 
 function acceptAsText(schema: z.ZodType<unknown, number | null>): z.ZodType<unknown, string> {
   return z

@@ -1,5 +1,5 @@
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useRequireAccount } from '../../hooks/useRequireAccount';
+import { useAppNavigation } from './useAppNavigation';
+import { useRequireAccount } from './useRequireAccount';
 
 /** Without `workId`, the editor starts a new work. */
 export function useOpenEditor(): (workId?: string) => void {
