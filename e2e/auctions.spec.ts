@@ -1,26 +1,20 @@
-import type { Page } from '@playwright/test';
-
 import { test as appTest, expect } from './support/fixtures';
+import { pressButton } from './support/pressButton';
 import type { WorkDetail } from '../src/services/api/generated';
+
+const AUCTION_PRICING = {
+  saleType: 'auction',
+  price: null,
+  startPrice: 100_000,
+  minIncrement: 5000,
+};
 
 const test = appTest.extend<{ auction: WorkDetail }>({
   async auction({ signUp }, provide) {
     const seller = await signUp('Sea Studio');
-    await provide(
-      await seller.publishWork({
-        saleType: 'auction',
-        price: null,
-        startPrice: 100_000,
-        minIncrement: 5000,
-        durationDays: 1,
-      }),
-    );
+    await provide(await seller.publishWork({ ...AUCTION_PRICING, durationDays: 1 }));
   },
 });
-
-async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 test('an offer of 122,000 after 120,000 is rejected with the minimum of 125,000', async ({
   auction,
@@ -101,4 +95,34 @@ test('a limit set in the sheet answers a later offer and keeps the lead', async 
 
   await expect(page.getByRole('link', { name: '3 offers', exact: true })).toBeVisible();
   await expect(page.getByText('You’re leading', { exact: true })).toBeVisible();
+});
+
+test('My offers keeps five auctions in order of their end when one is outbid', async ({
+  signUp,
+  openApp,
+}) => {
+  const [seller, collector, challenger] = await Promise.all([
+    signUp('Sea Studio'),
+    signUp('Blue Door'),
+    signUp('Quiet Flat'),
+  ]);
+  const workIds: string[] = [];
+  for (const durationDays of [3, 1, 5, 2, 4]) {
+    const title = `Study ${durationDays}`;
+    const { id } = await seller.publishWork({ ...AUCTION_PRICING, durationDays, title });
+    await collector.http.post(`/works/${id}/offers`, { amount: 100_000 });
+    workIds.push(id);
+  }
+  const page = await openApp('my-offers', collector);
+  await expect(page.getByText('You’re leading')).toHaveCount(5);
+
+  await challenger.http.post(`/works/${workIds[0]}/offers`, { amount: 120_000 });
+
+  await expect(page.getByRole('link')).toHaveText([
+    /leading.*Study 1/,
+    /leading.*Study 2/,
+    /outbid.*Study 3/,
+    /leading.*Study 4/,
+    /leading.*Study 5/,
+  ]);
 });

@@ -26,7 +26,7 @@ async function acceptCommission(page: Page) {
   await expect(page.getByText('Commission accepted')).toBeVisible();
 }
 
-test('acceptance 10: an accepted commission is promised at its quote in both Commissions tabs', async ({
+test('acceptance check 10: an accepted commission is promised at its quote in both Commissions tabs', async ({
   signUp,
   openApp,
 }) => {

@@ -1,13 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
-
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/pressButton';
 import { waitForEmailedLink } from './support/waitForEmailedLink';
-
-async function clickButtons(scope: Page | Locator, ...names: string[]) {
-  for (const name of names) {
-    await scope.getByRole('button', { name, exact: true }).click();
-  }
-}
 
 test('a reported work is hidden by a moderator and then restored', async ({
   server,
@@ -19,20 +12,21 @@ test('a reported work is hidden by a moderator and then restored', async ({
   await server.runCommand('geolda.cli', 'grant-moderator', moderator.email);
   const buyerPage = await openApp(`works/${work.id}`, await signUp('Blue Door'));
 
-  await clickButtons(buyerPage, 'Report');
+  await pressButton(buyerPage, 'Report');
   await buyerPage.getByRole('radio', { name: 'Copied work' }).click();
-  await clickButtons(buyerPage, 'Send report');
+  await pressButton(buyerPage, 'Send report');
   await expect(buyerPage.getByText('Thank you. A moderator will look at it.')).toBeVisible();
 
   const moderatorPage = await openApp('my-page', moderator);
-  await clickButtons(moderatorPage, 'Admin Reports', 'Hide');
-  await clickButtons(moderatorPage.getByRole('alertdialog'), 'Hide');
+  await pressButton(moderatorPage, 'Admin Reports');
+  await pressButton(moderatorPage, 'Hide');
+  await pressButton(moderatorPage.getByRole('alertdialog'), 'Hide');
   await expect(moderatorPage.getByText('Nothing to review')).toBeVisible();
   await expect(buyerPage.getByText('It may have been removed or hidden.')).toBeVisible();
 
   await moderatorPage.getByRole('tab', { name: 'History' }).click();
-  await clickButtons(moderatorPage, 'Restore');
-  await clickButtons(moderatorPage.getByRole('alertdialog'), 'Restore');
+  await pressButton(moderatorPage, 'Restore');
+  await pressButton(moderatorPage.getByRole('alertdialog'), 'Restore');
   await expect(buyerPage.getByRole('button', { name: 'Request purchase' })).toBeVisible();
 });
 
@@ -46,13 +40,10 @@ test('a buyer deletes their account, and the seller sees the trade cancelled', a
   await seller.http.post(`/transactions/${transaction.id}/promise`);
   const buyerPage = await openApp('my-page', buyer);
 
-  await clickButtons(
-    buyerPage,
-    'Account and data',
-    'Delete account',
-    'Delete my account',
-    'Delete',
-  );
+  await pressButton(buyerPage, 'Account and data');
+  await pressButton(buyerPage, 'Delete account');
+  await pressButton(buyerPage, 'Delete my account');
+  await pressButton(buyerPage, 'Delete');
 
   await expect(buyerPage.getByText('Your account is closed.')).toBeVisible();
   await expect(buyer.http.get('/me')).rejects.toMatchObject({ status: 401 });
@@ -67,9 +58,9 @@ test('deletion on the web page signs the app out', async ({ server, signUp, open
 
   await page.goto(`${server.url}/account-deletion`);
   await page.getByLabel('Email').fill(user.email);
-  await clickButtons(page, 'Email me the link');
+  await pressButton(page, 'Email me the link');
   await page.goto(await waitForEmailedLink(server, '/account-deletion/confirm'));
-  await clickButtons(page, 'Delete my account');
+  await pressButton(page, 'Delete my account');
 
   await expect(page.getByRole('heading', { name: 'Your account is closed' })).toBeVisible();
   await expect(appPage.getByText('You were signed out.')).toBeVisible();
@@ -86,10 +77,10 @@ test('a child adds consent, and the guardian withdraws it', async ({
 
   await childPage.getByRole('checkbox').click();
   await childPage.getByLabel('Parent or guardian’s email').fill('guardian@example.com');
-  await clickButtons(childPage, 'Email my guardian');
+  await pressButton(childPage, 'Email my guardian');
   await expect(childPage.getByText('You’re all set')).toBeVisible();
 
   await page.goto(await waitForEmailedLink(server, '/guardian-consent'));
-  await clickButtons(page, 'Withdraw consent');
+  await pressButton(page, 'Withdraw consent');
   await expect(childPage.getByText('Your guardian said no for now')).toBeVisible();
 });

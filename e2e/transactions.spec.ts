@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { ApiUser } from './support/ApiUser';
 import { test as appTest, expect } from './support/fixtures';
+import { pressButton } from './support/pressButton';
 import type { WorkDetail } from '../src/services/api/generated';
 
 const test = appTest.extend<{ seller: ApiUser; buyer: ApiUser; work: WorkDetail }>({
@@ -16,23 +17,19 @@ async function requestPurchase(buyer: ApiUser, work: WorkDetail) {
   return `transactions/${data.id}`;
 }
 
-async function clickButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 async function markCompleted(page: Page) {
-  await clickButton(page, 'Mark completed');
-  await clickButton(page, 'Yes, it’s completed');
+  await pressButton(page, 'Mark completed');
+  await pressButton(page, 'Yes, it’s completed');
 }
 
 async function rateFourStars(page: Page, rateeName: string) {
-  await clickButton(page, `Rate ${rateeName}`);
+  await pressButton(page, `Rate ${rateeName}`);
   await page.getByRole('radio', { name: '4 stars' }).click();
-  await clickButton(page, 'Submit rating');
+  await pressButton(page, 'Submit rating');
   await expect(page.getByText('You rated this trade')).toBeVisible();
 }
 
-test('acceptance 6: promising one request declines the other and notifies its buyer', async ({
+test('acceptance check 6: promising one request declines the other and notifies its buyer', async ({
   signUp,
   openApp,
   seller,
@@ -46,14 +43,14 @@ test('acceptance 6: promising one request declines the other and notifies its bu
   const otherBuyerPage = await openApp('notifications', otherBuyer);
 
   await sellerPage.getByRole('link', { name: /Blue Door/ }).click();
-  await clickButton(sellerPage, 'Promise');
-  await clickButton(sellerPage, 'Promise the sale');
+  await pressButton(sellerPage, 'Promise');
+  await pressButton(sellerPage, 'Promise the sale');
 
   await otherBuyerPage.getByText('The request for “Surf at Hyeopjae” was declined.').click();
   await expect(otherBuyerPage.getByText('The work was promised to another buyer.')).toBeVisible();
 });
 
-test('acceptance 7: completion and two 4-star ratings sell the work and set both averages', async ({
+test('acceptance check 7: completion and two 4-star ratings sell the work and set both averages', async ({
   openApp,
   seller,
   buyer,
@@ -81,8 +78,8 @@ test('a request sent from Work Detail shows the seller’s promise without a ref
   work,
 }) => {
   const page = await openApp(`works/${work.id}`, buyer);
-  await clickButton(page, 'Request purchase');
-  await clickButton(page, 'Send request');
+  await pressButton(page, 'Request purchase');
+  await pressButton(page, 'Send request');
   await expect(page.getByText('Waiting for Sea Studio to promise')).toBeVisible();
 
   const [request] = (await seller.http.get('/transactions?role=seller')).data.items;
