@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
 import { type PanGesture, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -30,4 +31,15 @@ test('a short drag down leaves the sheet open', async () => {
   await act(() => jest.runOnlyPendingTimersAsync());
 
   expect(screen.getByText('Show works')).toBeOnTheScreen();
+});
+
+test('opening the keyboard scrolls the focused field to the top of the sheet', () => {
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({
+    measureLayout: (_content: unknown, onSuccess: (left: number, top: number) => void) =>
+      onSuccess(0, 400),
+  });
+
+  DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 364 });
 });

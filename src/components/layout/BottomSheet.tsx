@@ -7,13 +7,14 @@ import {
   useEffect,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Modal, Portal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardSafeView } from './KeyboardSafeView';
+import { SheetScrollView } from './SheetScrollView';
 import { useSheetSlide } from './useSheetSlide';
 import { radii, spacing } from '../../constants/theme';
 import { useModalFocus } from '../../context/ModalStackContext';
@@ -101,12 +102,7 @@ export function BottomSheet({
                 <GestureDetector gesture={dragGesture}>
                   <View collapsable={false}>{header}</View>
                 </GestureDetector>
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.content}
-                >
-                  {children}
-                </ScrollView>
+                <SheetScrollView>{children}</SheetScrollView>
                 {footer && <View style={styles.footer}>{footer}</View>}
               </KeyboardSafeView>
             </Animated.View>
@@ -140,6 +136,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: spacing.sm,
   },
   title: { flex: 1 },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
 }));
