@@ -6,6 +6,7 @@ import { fontFamilies } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 
 const MAXIMUM_SHOWN_COUNT = 99;
+const BADGE_SIZE = 18;
 
 interface CountBadgeProps {
   count: number;
@@ -28,10 +29,18 @@ export function CountBadge({
       ? { backgroundColor: colors.badge, color: colors.onOverlay }
       : { backgroundColor: colors.primary, color: colors.onPrimary };
   return (
-    <Badge aria-hidden size={18} style={[styles.badge, colorStyle, style]}>
+    // Paper's Badge keeps its height at every font scale, which would clip scaled digits.
+    <Badge
+      aria-hidden
+      allowFontScaling={false}
+      size={BADGE_SIZE}
+      style={[styles.badge, colorStyle, style]}
+    >
       {count > MAXIMUM_SHOWN_COUNT ? `${MAXIMUM_SHOWN_COUNT}+` : count}
     </Badge>
   );
 }
 
-const styles = StyleSheet.create({ badge: { fontFamily: fontFamilies.bold, fontSize: 11 } });
+const styles = StyleSheet.create({
+  badge: { fontFamily: fontFamilies.bold, fontSize: 11, lineHeight: BADGE_SIZE },
+});

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { WorkCard, type WorkCardProps } from './WorkCard';
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { WorkSummary } from '../../services/api/generated';
 import { Card } from '../Card';
 import { PagedList, type PagedListProps } from '../PagedList';
@@ -23,11 +24,12 @@ type WorkGridProps = Pick<
 > &
   Pick<WorkCardProps, 'subtitle'>;
 
-/** The paged two-column masonry grid. */
+/** The paged masonry grid: two columns, or one at large font sizes. */
 export function WorkGrid({ subtitle, ...listProps }: WorkGridProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<WorkSummary>>(null);
   useScrollToTop(listRef);
+  const columnCount = useIsLargeText() ? 1 : 2;
   const renderItem = useCallback(
     ({ item }: { item: WorkSummary }) => (
       <View style={styles.cell}>
@@ -40,7 +42,7 @@ export function WorkGrid({ subtitle, ...listProps }: WorkGridProps): ReactElemen
     <PagedList
       ref={listRef}
       masonry
-      numColumns={2}
+      numColumns={columnCount}
       horizontalInset={spacing.lg - GAP / 2}
       keyExtractor={(work) => work.id}
       renderItem={renderItem}
@@ -62,7 +64,7 @@ export function WorkCardSkeleton({ imageHeight }: { imageHeight: number }): Reac
   );
 }
 
-export function WorkGridSkeleton(): ReactElement {
+function WorkGridSkeleton(): ReactElement {
   return (
     <SkeletonGroup style={styles.skeleton}>
       {SKELETON_COLUMNS.map((imageHeights, columnIndex) => (

@@ -4,11 +4,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { WorkCard, type WorkCardProps } from './WorkCard';
 import { WorkCardSkeleton } from './WorkGrid';
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { WorkSummary } from '../../services/api/generated';
 import { SectionHeader } from '../SectionHeader';
 import { SkeletonGroup } from '../states/Skeleton';
 
 const CARD_WIDTH = 166;
+const LARGE_TEXT_CARD_WIDTH = 264;
 const MAXIMUM_CARD_COUNT = 10;
 
 interface WorkSectionProps
@@ -24,6 +26,7 @@ export function WorkSection({
   subtitle,
   ...headerProps
 }: WorkSectionProps): ReactElement | null {
+  const cardWidth = useIsLargeText() ? LARGE_TEXT_CARD_WIDTH : CARD_WIDTH;
   if (works.length === 0 && !isLoading) {
     return null;
   }
@@ -36,9 +39,9 @@ export function WorkSection({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {isLoading && <CardRowSkeleton />}
+        {isLoading && <CardRowSkeleton cardWidth={cardWidth} />}
         {works.slice(0, MAXIMUM_CARD_COUNT).map((work) => (
-          <View key={work.id} style={styles.cell}>
+          <View key={work.id} style={{ width: cardWidth }}>
             <WorkCard work={work} subtitle={subtitle} isSquare />
           </View>
         ))}
@@ -47,12 +50,12 @@ export function WorkSection({
   );
 }
 
-function CardRowSkeleton(): ReactElement {
+function CardRowSkeleton({ cardWidth }: { cardWidth: number }): ReactElement {
   return (
     <SkeletonGroup style={styles.skeleton}>
       {Array.from({ length: 3 }, (_, index) => (
-        <View key={index} style={styles.cell}>
-          <WorkCardSkeleton imageHeight={CARD_WIDTH} />
+        <View key={index} style={{ width: cardWidth }}>
+          <WorkCardSkeleton imageHeight={cardWidth} />
         </View>
       ))}
     </SkeletonGroup>
@@ -61,6 +64,5 @@ function CardRowSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  cell: { width: CARD_WIDTH },
   skeleton: { flexDirection: 'row', gap: spacing.md },
 });

@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { RatingLine } from '../../components/Stars';
 import { spacing, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ArtistSummary, UserSummary } from '../../services/api/generated';
 
 interface ArtistRowProps extends PropsWithChildren {
@@ -18,11 +19,12 @@ interface ArtistRowProps extends PropsWithChildren {
 /** A link to the profile. `children` follow it, and wrap under it at large font sizes. */
 export function ArtistRow({ artist, leading, style, children }: ArtistRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const followerCount =
     'followerCount' in artist ? t('common.followerCount', { count: artist.followerCount }) : null;
   return (
     <View style={[styles.row, style]}>
-      <ArtistLink artistId={artist.id} style={styles.link}>
+      <ArtistLink artistId={artist.id} style={[styles.link, isLargeText && styles.fullWidthLink]}>
         {leading}
         <Avatar user={artist} size={TOUCH_TARGET_SIZE} />
         <View style={styles.text}>
@@ -46,5 +48,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  fullWidthLink: { flexBasis: '100%' },
   text: { flex: 1 },
 });

@@ -23,7 +23,9 @@ function Statistic({ value, label, hasStar }: StatisticProps): ReactElement {
     <View accessible aria-label={`${value}, ${label}`} style={styles.statistic}>
       <View style={styles.value}>
         {hasStar && <Icon name="star" size={16} color="star" />}
-        <AppText variant="heading">{value}</AppText>
+        <AppText variant="heading" maxFontSizeMultiplier={1.5}>
+          {value}
+        </AppText>
       </View>
       <AppText variant="caption" color="onSurfaceVariant" isCentered>
         {label}

@@ -14,7 +14,36 @@ import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { ColorSwatch } from '../../components/works/ColorSwatch';
 import { swatchColors } from '../../constants/swatchColors';
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { zColor, zSaleType, zSizePreset } from '../../services/api/generated/zod.gen';
+
+interface FieldPairProps {
+  separator?: string;
+  children: [ReactElement, ReactElement];
+}
+
+/** Two fields side by side, or stacked at large font sizes. */
+function FieldPair({ separator, children: [first, second] }: FieldPairProps): ReactElement {
+  if (useIsLargeText()) {
+    return (
+      <View style={styles.stack}>
+        {first}
+        {second}
+      </View>
+    );
+  }
+  return (
+    <View style={styles.row}>
+      <View style={styles.column}>{first}</View>
+      {separator !== undefined && (
+        <AppText aria-hidden style={styles.separator}>
+          {separator}
+        </AppText>
+      )}
+      <View style={styles.column}>{second}</View>
+    </View>
+  );
+}
 
 export function SaleTypeField({ control }: FilterFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -46,18 +75,14 @@ export function PriceRangeField({ control, setFocus }: FilterFieldPairProps): Re
       isEmphasized={false}
       returnKeyType="done"
       {...(bound === 'min' && focusOnSubmit({ setFocus }, 'maxPrice'))}
-      style={styles.column}
     />
   );
   return (
     <Field label={t('explore.price')}>
-      <View style={styles.row}>
+      <FieldPair separator="–">
         {renderBound('min')}
-        <AppText aria-hidden style={styles.rangeDash}>
-          –
-        </AppText>
         {renderBound('max')}
-      </View>
+      </FieldPair>
     </Field>
   );
 }
@@ -70,6 +95,17 @@ export function SizeField({
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'size' });
   const [areWallFieldsVisible, setAreWallFieldsVisible] = useState(hasWallFilter);
+  const renderLimit = (limit: 'maxWidth' | 'maxHeight'): ReactElement => (
+    <FormTextField
+      control={control}
+      name={`${limit}Cm`}
+      label={t(`explore.${limit}`)}
+      suffix="cm"
+      inputMode="decimal"
+      returnKeyType="done"
+      {...(limit === 'maxWidth' && focusOnSubmit({ setFocus }, 'maxHeightCm'))}
+    />
+  );
   return (
     <Field label={t('explore.size')}>
       <View role="radiogroup" aria-label={t('explore.size')} style={styles.presets}>
@@ -84,20 +120,11 @@ export function SizeField({
         ))}
       </View>
       {areWallFieldsVisible ? (
-        <View style={[styles.row, styles.wallFields]}>
-          {(['maxWidth', 'maxHeight'] as const).map((limit) => (
-            <FormTextField
-              key={limit}
-              control={control}
-              name={`${limit}Cm`}
-              label={t(`explore.${limit}`)}
-              suffix="cm"
-              inputMode="decimal"
-              returnKeyType="done"
-              {...(limit === 'maxWidth' && focusOnSubmit({ setFocus }, 'maxHeightCm'))}
-              style={styles.column}
-            />
-          ))}
+        <View style={styles.wallFields}>
+          <FieldPair>
+            {renderLimit('maxWidth')}
+            {renderLimit('maxHeight')}
+          </FieldPair>
         </View>
       ) : (
         <Button
@@ -136,7 +163,8 @@ export function ColorField({ control }: FilterFieldProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   column: { flex: 1 },
-  rangeDash: { marginTop: spacing.md },
+  stack: { gap: spacing.sm },
+  separator: { marginTop: spacing.md },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   preset: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
   wallButton: { alignSelf: 'flex-start', marginBottom: -spacing.md },

@@ -53,6 +53,7 @@ export function FilterSheet({
             variant="neutral"
             label={t('explore.clearFilters')}
             onPress={() => applyFilters({})}
+            style={styles.clearButton}
           />
           <Button
             label={t('explore.showWorks')}
@@ -81,4 +82,4 @@ export function FilterSheet({
   );
 }
 
-const styles = StyleSheet.create({ applyButton: { flexGrow: 1 } });
+const styles = StyleSheet.create({ clearButton: { flexGrow: 1 }, applyButton: { flexGrow: 10 } });
