@@ -18,7 +18,7 @@ const TEXT_COLOR_PAIRS = [
     TONES.map((tone) => tone.background),
   ),
   ...combineColors(['success', 'warning', 'error'], ['priceTint']),
-  ...combineColors(['onOverlay'], ['navy', 'badge', 'urgentTag', 'viewerBackground']),
+  ...combineColors(['onOverlay'], ['navy', 'badge', 'banner', 'urgentTag', 'viewerBackground']),
   { foreground: 'onPrimary', background: 'primary' },
   { foreground: 'surface', background: 'onSurface' },
 ];

@@ -16,6 +16,7 @@ const fixedColors = {
 
 const lightColors = {
   ...fixedColors,
+  banner: '#1A1A2E',
   background: '#F5F6FA',
   surface: '#FFFFFF',
   surfaceVariant: '#F0F0F4',
@@ -40,6 +41,7 @@ const lightColors = {
 const darkColors: typeof lightColors = {
   ...fixedColors,
   backdrop: 'rgba(0, 0, 0, 0.8)',
+  banner: '#3A3A3A',
   background: '#0D0D0D',
   surface: '#1A1A1A',
   surfaceVariant: '#222222',

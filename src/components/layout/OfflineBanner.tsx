@@ -16,12 +16,15 @@ export function OfflineBanner({ message }: { message?: string }): ReactElement |
   }
   return (
     <View accessible role="alert" style={styles.banner}>
-      <Icon name="cloud-offline-outline" size={18} color="surface" />
-      <AppText variant="secondary" weight="bold" color="surface">
-        {t('states.offline')}
-      </AppText>
-      <AppText variant="secondary" color="surface" style={styles.message}>
-        {message ?? t('states.offlineBanner')}
+      <Icon name="cloud-offline-outline" size={18} color="onOverlay" />
+      <AppText variant="secondary" color="onOverlay" style={styles.message}>
+        <AppText variant="secondary" weight="bold" color="onOverlay">
+          {t('states.offline')}
+        </AppText>
+        {'  '}
+        <AppText variant="secondary" color="onOverlay">
+          {message ?? t('states.offlineBanner')}
+        </AppText>
       </AppText>
     </View>
   );
@@ -34,7 +37,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
-    backgroundColor: colors.onSurface,
+    backgroundColor: colors.banner,
   },
   message: { flex: 1 },
 }));

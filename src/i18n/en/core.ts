@@ -48,7 +48,7 @@ export const core = {
   states: {
     loading: 'Loading',
     offline: 'Offline',
-    offlineBanner: 'Showing what was loaded before.',
+    offlineBanner: 'Updates resume when you reconnect.',
     offlineAction: 'You’re offline. Reconnect to do this.',
     offlineTitle: 'You’re offline',
     offlineMessage: 'This will load as soon as you reconnect.',

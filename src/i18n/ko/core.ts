@@ -45,7 +45,7 @@ export const core: Translation<typeof english> = {
   states: {
     loading: '불러오는 중',
     offline: '오프라인',
-    offlineBanner: '전에 불러온 내용을 보여 드려요.',
+    offlineBanner: '다시 연결되면 새로 불러와요.',
     offlineAction: '오프라인이에요. 연결되면 이용할 수 있어요.',
     offlineTitle: '연결이 끊겼어요',
     offlineMessage: '다시 연결되면 바로 불러올게요.',
