@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { radii, spacing } from '../../constants/theme';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 
 /** Pulses its blocks together and announces them as one loading indicator. */
@@ -61,17 +61,37 @@ export function SkeletonLines({ lineCount = 3 }: { lineCount?: 2 | 3 }): ReactEl
   );
 }
 
-/** A list of rows that may start with an avatar or a thumbnail. */
-export function RowListSkeleton({ leading }: { leading?: 'avatar' | 'thumbnail' }): ReactElement {
+/** A list of rows that may start with an avatar. */
+export function RowListSkeleton({ hasAvatars }: { hasAvatars?: boolean }): ReactElement {
   const styles = useStyles();
-  const [size, radius] = leading === 'avatar' ? [52, radii.circle] : [72, radii.thumbnail];
   return (
     <SkeletonGroup>
-      {Array.from({ length: 6 }, (_, index) => (
+      {Array.from({ length: 8 }, (_, index) => (
         <View key={index} style={styles.row}>
-          {leading && <SkeletonBlock width={size} height={size} radius={radius} />}
-          <SkeletonLines />
+          {hasAvatars && <SkeletonBlock width={52} height={52} radius={radii.circle} />}
+          <SkeletonLines lineCount={2} />
         </View>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+/** An avatar, a name with one detail, and a button. */
+export function UserRowSkeleton({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
+  return (
+    <View style={[useStyles().row, style]}>
+      <SkeletonBlock width={TOUCH_TARGET_SIZE} height={TOUCH_TARGET_SIZE} radius={radii.circle} />
+      <SkeletonLines lineCount={2} />
+      <SkeletonBlock width={84} height={36} radius={radii.chip} />
+    </View>
+  );
+}
+
+export function UserListSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: 8 }, (_, index) => (
+        <UserRowSkeleton key={index} />
       ))}
     </SkeletonGroup>
   );

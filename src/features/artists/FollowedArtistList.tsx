@@ -9,9 +9,14 @@ import { useFollowedArtists } from './useArtistLists';
 import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
-import { SkeletonBlock, SkeletonGroup, SkeletonLines } from '../../components/states/Skeleton';
-import { radii, spacing, TOUCH_TARGET_SIZE } from '../../constants/theme';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import {
+  SkeletonBlock,
+  SkeletonGroup,
+  SkeletonLines,
+  UserRowSkeleton,
+} from '../../components/states/Skeleton';
+import { spacing } from '../../constants/theme';
+import { useExploreAction } from '../../hooks/useExploreAction';
 import type { ArtistWithLatestWork } from '../../services/api/generated';
 
 function FollowedArtistCard({ artist }: { artist: ArtistWithLatestWork }): ReactElement {
@@ -36,19 +41,11 @@ function FollowedArtistCard({ artist }: { artist: ArtistWithLatestWork }): React
 function FollowedArtistsSkeleton(): ReactElement {
   return (
     <SkeletonGroup style={styles.skeleton}>
-      {Array.from({ length: 3 }, (_, index) => (
+      {Array.from({ length: 4 }, (_, index) => (
         <Card key={index} style={styles.card}>
-          <View style={[styles.section, styles.skeletonRow]}>
-            <SkeletonBlock
-              width={TOUCH_TARGET_SIZE}
-              height={TOUCH_TARGET_SIZE}
-              radius={radii.circle}
-            />
-            <SkeletonLines lineCount={2} />
-            <SkeletonBlock width={84} height={36} radius={radii.card} />
-          </View>
+          <UserRowSkeleton style={styles.skeletonArtist} />
           <Divider />
-          <View style={[styles.section, styles.skeletonRow]}>
+          <View style={[styles.section, styles.skeletonWork]}>
             <SkeletonBlock width={LATEST_WORK_IMAGE_SIZE} height={LATEST_WORK_IMAGE_SIZE} />
             <SkeletonLines />
           </View>
@@ -60,7 +57,7 @@ function FollowedArtistsSkeleton(): ReactElement {
 
 export function FollowedArtistList(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const exploreAction = useExploreAction();
   return (
     <PagedList
       query={useFollowedArtists()}
@@ -73,10 +70,7 @@ export function FollowedArtistList(): ReactElement {
         icon: 'people-outline',
         title: t('artists.following.emptyTitle'),
         message: t('artists.following.emptyMessage'),
-        action: {
-          label: t('common.exploreWorks'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
-        },
+        action: exploreAction,
       }}
     />
   );
@@ -86,5 +80,6 @@ const styles = StyleSheet.create({
   card: { marginTop: spacing.md },
   section: { padding: spacing.md },
   skeleton: { paddingHorizontal: spacing.lg },
-  skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  skeletonArtist: { paddingHorizontal: spacing.md },
+  skeletonWork: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -8,7 +8,7 @@ import { usePopularArtists } from './useArtistLists';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
-import { RowListSkeleton } from '../../components/states/Skeleton';
+import { UserListSkeleton } from '../../components/states/Skeleton';
 import { spacing } from '../../constants/theme';
 import { useSellAction } from '../../hooks/useSellAction';
 import type { ArtistSummary } from '../../services/api/generated';
@@ -45,7 +45,7 @@ export function PopularArtistList(): ReactElement {
       keyExtractor={(artist) => artist.id}
       renderItem={({ item, index }) => <RankedArtistRow artist={item} rank={index + 1} />}
       ItemSeparatorComponent={Divider}
-      skeleton={<RowListSkeleton leading="avatar" />}
+      skeleton={<UserListSkeleton />}
       errorTitle={t('artists.popular.errorTitle')}
       emptyState={{
         icon: 'people-outline',

@@ -8,7 +8,7 @@ import { Avatar } from '../../components/Avatar';
 import { Divider } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
-import { RowListSkeleton } from '../../components/states/Skeleton';
+import { UserListSkeleton } from '../../components/states/Skeleton';
 import { spacing } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -45,7 +45,7 @@ export function BlockedUserList(): ReactElement {
       keyExtractor={(user) => user.id}
       renderItem={({ item }) => <BlockedUserRow user={item} />}
       ItemSeparatorComponent={Divider}
-      skeleton={<RowListSkeleton leading="avatar" />}
+      skeleton={<UserListSkeleton />}
       errorTitle={t('blocks.errorTitle')}
       emptyState={{
         icon: 'ban-outline',

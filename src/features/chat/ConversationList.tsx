@@ -34,7 +34,7 @@ export function ConversationList(): ReactElement {
         <ConversationRow counterparty={item.counterparty} conversation={item} />
       )}
       ItemSeparatorComponent={Divider}
-      skeleton={<RowListSkeleton leading="avatar" />}
+      skeleton={<RowListSkeleton hasAvatars />}
       errorTitle={t('chat.errorTitle')}
       emptyState={{
         icon: 'chatbubble-ellipses-outline',

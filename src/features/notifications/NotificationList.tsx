@@ -51,7 +51,7 @@ export function NotificationList(): ReactElement {
       query={useNotifications()}
       keyExtractor={(notification) => notification.id}
       renderItem={({ item }) => <NotificationRow notification={item} />}
-      skeleton={<RowListSkeleton leading="avatar" />}
+      skeleton={<RowListSkeleton hasAvatars />}
       errorTitle={t('notifications.errorTitle')}
       emptyState={{
         icon: 'notifications-outline',

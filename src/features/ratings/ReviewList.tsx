@@ -9,8 +9,8 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { PagedList, type PagedListProps } from '../../components/PagedList';
 import { Thumbnail } from '../../components/RemoteImage';
-import { RowListSkeleton } from '../../components/states/Skeleton';
-import { spacing } from '../../constants/theme';
+import { SkeletonBlock, SkeletonGroup, SkeletonLines } from '../../components/states/Skeleton';
+import { radii, spacing } from '../../constants/theme';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { listReviews, type Review } from '../../services/api/generated';
 import { listReviewsQueryKey } from '../../services/api/generated/@tanstack/react-query.gen';
@@ -45,6 +45,22 @@ function ReviewCard({ review }: { review: Review }): ReactElement {
   );
 }
 
+function ReviewListSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: 3 }, (_, index) => (
+        <Card key={index} style={styles.card}>
+          <View style={styles.row}>
+            <SkeletonBlock width={36} height={36} radius={radii.circle} />
+            <SkeletonBlock width="40%" />
+          </View>
+          <SkeletonLines />
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 interface ReviewListProps extends Pick<PagedListProps<Review>, 'header' | 'onScroll'> {
   userId: string;
 }
@@ -62,7 +78,7 @@ export function ReviewList({ userId, ...listProps }: ReviewListProps): ReactElem
       query={query}
       keyExtractor={(review) => review.id}
       renderItem={({ item }) => <ReviewCard review={item} />}
-      skeleton={<RowListSkeleton leading="avatar" />}
+      skeleton={<ReviewListSkeleton />}
       errorTitle={t('ratings.errorTitle')}
       emptyState={{
         icon: 'star-outline',
