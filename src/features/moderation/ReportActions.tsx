@@ -52,7 +52,10 @@ export function OpenReportActions({ report }: ReportProps): ReactElement {
 
   function confirmHiding(): void {
     requestConfirmation({
-      title: t('moderation.admin.hide.title'),
+      title: t(`moderation.admin.hide.titles.${report.targetType}`, {
+        title: report.snapshot.title,
+        name: report.targetOwnerName ?? t('common.deletedUser'),
+      }),
       message: t(`moderation.admin.hide.messages.${report.targetType}`),
       confirmLabel: t('moderation.admin.hide.label'),
       isDestructive: true,
@@ -93,7 +96,9 @@ export function OpenReportActions({ report }: ReportProps): ReactElement {
 export function RestoreAction({ report }: ReportProps): ReactElement {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
-  const { label, success, title, message } = t('moderation.admin.restore', { returnObjects: true });
+  const { label, success, title, messages } = t('moderation.admin.restore', {
+    returnObjects: true,
+  });
   const { mutate, isPending } = useApiMutation({
     ...restoreReportTargetMutation(),
     successMessage: success,
@@ -102,7 +107,7 @@ export function RestoreAction({ report }: ReportProps): ReactElement {
   function confirmRestore(): void {
     requestConfirmation({
       title,
-      message,
+      message: messages[report.targetType],
       confirmLabel: label,
       onConfirm: () => mutate({ path: { id: report.id } }),
     });

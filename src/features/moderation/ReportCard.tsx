@@ -19,7 +19,11 @@ function ReportStatePill({ report }: { report: ReportItem }): ReactElement | nul
   }
   if (report.state !== 'open') {
     const tone = report.state === 'hidden' ? 'error' : 'neutral';
-    return <StatusPill tone={tone} label={t(`moderation.admin.decisions.${report.state}`)} />;
+    const label = joinDetails(
+      t(`moderation.admin.decisions.${report.state}`),
+      report.resolvedAt && formatRelativeTime(report.resolvedAt),
+    );
+    return <StatusPill tone={tone} label={label} />;
   }
   const count = report.openReportCount;
   return count > 1 ? (

@@ -59,7 +59,12 @@ export const moderation = {
     hide: {
       label: 'Hide',
       success: 'Hidden. You can restore it from History.',
-      title: 'Hide this from everyone?',
+      titles: {
+        work: 'Hide “{{title}}”?',
+        message: 'Hide this message by {{name}}?',
+        user: 'Hide the account of {{name}}?',
+        rating: 'Hide this review by {{name}}?',
+      },
       messages: {
         work: 'Its open trades and offers are cancelled for good, and the seller is told.',
         message: 'It disappears from the chat, and the sender is told.',
@@ -71,7 +76,12 @@ export const moderation = {
       label: 'Restore',
       success: 'Restored.',
       title: 'Show this again?',
-      message: 'Its owner is told. Trades and auctions that were closed stay closed.',
+      messages: {
+        work: 'The seller is told. Trades and auctions that were closed stay closed.',
+        message: 'It returns to the chat, and the sender is told.',
+        user: 'They are told. Trades and auctions that were closed stay closed.',
+        rating: 'It counts towards the average again, and its writer is told.',
+      },
     },
   },
 };

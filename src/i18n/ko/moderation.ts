@@ -46,7 +46,12 @@ export const moderation: Translation<typeof english> = {
     hide: {
       label: '숨기기',
       success: '숨겼어요. 처리 내역에서 복구할 수 있어요.',
-      title: '모든 회원에게서 숨길까요?',
+      titles: {
+        work: '‘{{title}}’ 작품을 숨길까요?',
+        message: '{{name}} 님의 메시지를 숨길까요?',
+        user: '{{name}} 님의 계정을 숨길까요?',
+        rating: '{{name}} 님의 후기를 숨길까요?',
+      },
       messages: {
         work: '진행 중인 거래와 입찰이 취소되며 되살릴 수 없어요. 판매자에게 알림이 가요.',
         message: '대화에서 사라지고, 보낸 사람에게 알림이 가요.',
@@ -58,7 +63,12 @@ export const moderation: Translation<typeof english> = {
       label: '복구하기',
       success: '복구했어요.',
       title: '다시 보이게 할까요?',
-      message: '작성자에게 알림이 가요. 이미 끝난 거래와 경매는 되살아나지 않아요.',
+      messages: {
+        work: '판매자에게 알림이 가요. 취소된 거래와 입찰은 되살아나지 않아요.',
+        message: '대화에 다시 나타나고, 보낸 사람에게 알림이 가요.',
+        user: '본인에게 알림이 가요. 취소된 거래와 입찰은 되살아나지 않아요.',
+        rating: '평균 별점에 다시 반영되고, 작성자에게 알림이 가요.',
+      },
     },
   },
 };
