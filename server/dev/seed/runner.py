@@ -6,11 +6,13 @@ from sqlalchemy import exists, select
 from dev.seed.commissions import seed_commissions
 from dev.seed.context import SeedContext
 from dev.seed.conversations import seed_conversations
+from dev.seed.follows import seed_follows
 from dev.seed.offers import seed_offers
 from dev.seed.reports import seed_reports
+from dev.seed.saved_works import seed_saved_works
 from dev.seed.transactions import seed_transactions
-from dev.seed.users import seed_follows, seed_users
-from dev.seed.works import seed_saved_works, seed_works
+from dev.seed.users import seed_users
+from dev.seed.works import seed_works
 from dev.senders import FakeEmailSender, FakePushSender
 from geolda.app import create_app
 from geolda.database import Database

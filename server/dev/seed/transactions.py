@@ -1,4 +1,4 @@
-"""Trades in every state. Sold works are extra studies, so all catalog works stay for sale."""
+"""Transactions in every state. Sold works are copies, so all catalog works stay for sale."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -20,7 +20,7 @@ COPIED_FIELDS = [
 ]
 
 # Seller, work, buyer, stars, the buyer's comment.
-COMPLETED_TRADES = [
+COMPLETED_TRANSACTIONS = [
     (
         "sea",
         "cosmos_road",
@@ -43,7 +43,9 @@ COMPLETED_TRADES = [
 ]
 
 
-async def create_study(context: SeedContext, seller_key: str, work_key: str, suffix: str) -> str:
+async def copy_work_as_draft(
+    context: SeedContext, seller_key: str, work_key: str, suffix: str
+) -> str:
     original = context.works[work_key]
     body = {name: original[name] for name in COPIED_FIELDS} | {
         "title": f"{original['title']} {suffix}"
@@ -51,7 +53,7 @@ async def create_study(context: SeedContext, seller_key: str, work_key: str, suf
     return str((await context.call_api(seller_key, "POST /works", body))["id"])
 
 
-async def create_promised_trade(
+async def create_promised_transaction(
     context: SeedContext, seller_key: str, work_id: str, buyer_key: str
 ) -> str:
     """Return the transaction's API path."""
@@ -67,9 +69,9 @@ async def create_promised_trade(
 
 
 async def seed_transactions(context: SeedContext) -> None:
-    for seller_key, work_key, buyer_key, stars, comment in COMPLETED_TRADES:
-        work_id = await create_study(context, seller_key, work_key, "II")
-        path = await create_promised_trade(context, seller_key, work_id, buyer_key)
+    for seller_key, work_key, buyer_key, stars, comment in COMPLETED_TRANSACTIONS:
+        work_id = await copy_work_as_draft(context, seller_key, work_key, "II")
+        path = await create_promised_transaction(context, seller_key, work_id, buyer_key)
         for user_key in (buyer_key, seller_key):
             await context.call_api(user_key, f"POST {path}/complete")
         await context.call_api(
@@ -79,18 +81,18 @@ async def seed_transactions(context: SeedContext) -> None:
             seller_key, f"PUT {path}/rating", {"stars": 5, "comment": "Quick and kind. Thank you!"}
         )
 
-    work_id = await create_study(context, "sea", "cosmos_road", "III")
-    path = await create_promised_trade(context, "sea", work_id, "quietflat")
+    work_id = await copy_work_as_draft(context, "sea", "cosmos_road", "III")
+    path = await create_promised_transaction(context, "sea", work_id, "quietflat")
     await context.call_api(
         "quietflat", f"POST {path}/cancel", {"reason": "It is too wide for my wall. Sorry!"}
     )
     await context.call_api("sea", f"POST /works/{work_id}/withdraw")
 
-    work_id = await create_study(context, "sea", "hyeopjae_surf", "III")
-    path = await create_promised_trade(context, "sea", work_id, "bluedoor")
+    work_id = await copy_work_as_draft(context, "sea", "hyeopjae_surf", "III")
+    path = await create_promised_transaction(context, "sea", work_id, "bluedoor")
     await context.call_api("bluedoor", f"POST {path}/complete")
 
-    await create_study(context, "sea", "canola_in_april", "III")
+    await copy_work_as_draft(context, "sea", "canola_in_april", "III")
     for buyer_key, work_key in [("quietflat", "canola_in_april"), ("bluedoor", "celadon_vase")]:
         await context.call_api(
             buyer_key, "POST /transactions", {"workId": context.works[work_key]["id"]}

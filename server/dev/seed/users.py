@@ -110,13 +110,3 @@ async def seed_users(context: SeedContext) -> None:
     async with context.database.begin_transaction() as session:
         moderator = await session.get_one(User, UUID(context.user_ids["moderator"]))
         moderator.role = UserRole.MODERATOR
-
-
-async def seed_follows(context: SeedContext) -> None:
-    follower_count_by_artist = {"sea": 10, "kiln": 8, "ink": 6, "crayon": 5, "press": 4, "field": 2}
-    for artist_key, follower_count in follower_count_by_artist.items():
-        followers = [user for user in ARTISTS[:3] + BUYERS + ARTISTS[3:] if user.key != artist_key]
-        for follower in followers[:follower_count]:
-            await context.call_api(
-                follower.key, f"PUT /artists/{context.user_ids[artist_key]}/follow"
-            )

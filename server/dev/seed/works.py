@@ -80,8 +80,3 @@ async def seed_works(context: SeedContext) -> None:
         )
         if remaining_time := REMAINING_TIME_BY_AUCTION.get(work_key):
             await move_auction_end(context.database, UUID(work_id), remaining_time)
-
-
-async def seed_saved_works(context: SeedContext) -> None:
-    for work_key in ["persimmon_season", "violet_hour", "tea_bowl", "polar_night", "whale_song"]:
-        await context.call_api("bluedoor", f"PUT /works/{context.works[work_key]['id']}/save")
