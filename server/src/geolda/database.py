@@ -1,4 +1,4 @@
-from contextlib import AbstractAsyncContextManager
+from contextlib import AbstractAsyncContextManager, aclosing
 from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic_core import from_json
 from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import (
+    AsyncConnection,
     AsyncEngine,
     AsyncSession,
     async_sessionmaker,
@@ -60,6 +61,10 @@ class Database:
 
     def open_autocommit_session(self) -> AsyncSession:
         return self._autocommit_sessions()
+
+    async def open_autocommit_connection(self) -> aclosing[AsyncConnection]:
+        """For the busiest reads, where a session would add about 15% to the request."""
+        return aclosing(await self.autocommit_engine.connect())
 
     async def close_connections(self) -> None:
         await self.transaction_engine.dispose()

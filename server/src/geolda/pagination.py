@@ -9,7 +9,7 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import from_json, to_json
 from sqlalchemy import Label, Select, SQLColumnExpression, bindparam, tuple_
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from geolda.errors import InvalidFieldsError
 from geolda.schemas import ApiModel
@@ -95,7 +95,11 @@ class PagedQuery(Generic[Item]):
         self, session: AsyncSession, cursor: str | None, **parameters: object
     ) -> Page[Item]:
         # The rows hold no entities, so the ORM's result processing is skipped.
-        connection = await session.connection()
+        return await self.fetch_page_on_connection(await session.connection(), cursor, parameters)
+
+    async def fetch_page_on_connection(
+        self, connection: AsyncConnection, cursor: str | None, parameters: dict[str, object]
+    ) -> Page[Item]:
         if cursor:
             result = await connection.execute(
                 self._later_page, parameters | self._keyset.decode_cursor(cursor)

@@ -20,9 +20,18 @@ def get_enum_values(enum_type: type[enum.Enum]) -> list[str]:
     return [member.value for member in enum_type]
 
 
-class TextEnum(Enum):
+ENUM_OPTIONS: dict[str, Any] = {
+    "native_enum": False,
+    "create_constraint": True,
+    "length": 40,
+    "values_callable": get_enum_values,
+}
+
+
+class LookupEnum(Enum):
+    """Decodes a value with one dict lookup. Enum's two Python calls took 10% of GET /works."""
+
     def result_processor(self, dialect: Dialect, coltype: object) -> Callable[[Any], Any]:
-        """Look members up in C. The default costs two Python calls per value, 10% of a list."""
         assert self.enum_class is not None
         member_by_value = {member.value: member for member in self.enum_class}
         return {**member_by_value, None: None}.__getitem__
@@ -43,12 +52,6 @@ class Base(DeclarativeBase):
             str: Text,
             list[str]: ARRAY(Text),
             datetime: DateTime(timezone=True),
-            enum.Enum: TextEnum(
-                enum.Enum,
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-                values_callable=get_enum_values,
-            ),
+            enum.Enum: Enum(enum.Enum, **ENUM_OPTIONS),
         },
     )

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Computed, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from geolda.models.base import Base, CreationTime, PrimaryId, UserId
+from geolda.models.base import ENUM_OPTIONS, Base, CreationTime, LookupEnum, PrimaryId, UserId
 from geolda.models.region import Region
 
 
@@ -77,6 +77,7 @@ class Work(Base):
             text("get_search_tokens(search_text)"),
             postgresql_using="gin",
             postgresql_where=IS_ACTIVE,
+            postgresql_with={"gin_pending_list_limit": 512},
         ),
         Index("ix_works_announcement", "id", postgresql_where=text("is_announcement_pending")),
         Index("ix_works_price_drop", "id", postgresql_where=text("is_price_drop_pending")),
@@ -84,24 +85,28 @@ class Work(Base):
 
     id: Mapped[PrimaryId]
     seller_id: Mapped[UserId]
-    status: Mapped[WorkStatus] = mapped_column(default=WorkStatus.DRAFT)
+    status: Mapped[WorkStatus] = mapped_column(
+        LookupEnum(WorkStatus, **ENUM_OPTIONS), default=WorkStatus.DRAFT
+    )
     created_at: Mapped[CreationTime]
     published_at: Mapped[datetime | None]
 
     # A draft needs only a title, so the other descriptive columns may be empty.
     title: Mapped[str]
-    category: Mapped[Category | None]
+    category: Mapped[Category | None] = mapped_column(LookupEnum(Category, **ENUM_OPTIONS))
     medium: Mapped[str] = mapped_column(default="")
     width_cm: Mapped[float | None]
     height_cm: Mapped[float | None]
     depth_cm: Mapped[float | None]
     year: Mapped[int | None]
-    region: Mapped[Region | None]
+    region: Mapped[Region | None] = mapped_column(LookupEnum(Region, **ENUM_OPTIONS))
     description: Mapped[str] = mapped_column(default="")
     image_paths: Mapped[list[str]] = mapped_column(default=list)
     colors: Mapped[list[str]] = mapped_column(default=list)
 
-    sale_type: Mapped[SaleType] = mapped_column(default=SaleType.FIXED)
+    sale_type: Mapped[SaleType] = mapped_column(
+        LookupEnum(SaleType, **ENUM_OPTIONS), default=SaleType.FIXED
+    )
     price: Mapped[int | None]
     start_price: Mapped[int | None]
     min_increment: Mapped[int | None]

@@ -54,7 +54,7 @@ async def authenticate_token(database: Database, settings: Settings, access_toke
         raise ApiError(ErrorCode.UNAUTHENTICATED, f"invalid access token: {error}") from error
 
     refresh_token_id = UUID(claims["sid"])
-    async with database.autocommit_engine.connect() as connection:
+    async with await database.open_autocommit_connection() as connection:
         rows = await connection.execute(SELECT_TOKEN_OWNER, {"refresh_token_id": refresh_token_id})
         user = rows.one_or_none()
     if user is None:

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Request
 
-from geolda.dependencies import RequestSession
+from geolda.dependencies import RequestSession, get_database
 from geolda.pagination import Cursor, Page
 from geolda.query_strings import describe_query_string, parse_query_string
 from geolda.users.authentication import OptionalViewer
@@ -16,8 +16,8 @@ router = APIRouter(tags=["works"])
 
 
 @router.get("/works", openapi_extra=describe_query_string(WorkSearch))
-async def list_works(session: RequestSession, request: Request) -> Page[WorkSummary]:
-    return await search_works(session, parse_query_string(request, WorkSearch))
+async def list_works(request: Request) -> Page[WorkSummary]:
+    return await search_works(await get_database(request), parse_query_string(request, WorkSearch))
 
 
 @router.get("/works/{id}")

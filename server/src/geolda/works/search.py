@@ -1,8 +1,8 @@
 from functools import lru_cache
 
 from sqlalchemy import any_, bindparam, select
-from sqlalchemy.ext.asyncio import AsyncSession
 
+from geolda.database import Database
 from geolda.models.work import Work, WorkStatus
 from geolda.pagination import Keyset, Page, PagedQuery
 from geolda.works.queries import SELECT_ACTIVE_WORKS, SELECT_WORK_SUMMARIES
@@ -71,7 +71,7 @@ def build_text_query(
     )
 
 
-async def search_works(session: AsyncSession, search: WorkSearch) -> Page[WorkSummary]:
+async def search_works(database: Database, search: WorkSearch) -> Page[WorkSummary]:
     parameters = search.model_dump(
         by_alias=False, exclude_none=True, exclude={"query", "size", "sort", "cursor"}
     )
@@ -83,4 +83,5 @@ async def search_works(session: AsyncSession, search: WorkSearch) -> Page[WorkSu
         parameters |= build_text_parameters(search.query)
     else:
         paged_query = build_filter_query(search.sort, filter_names)
-    return await paged_query.fetch_page(session, search.cursor, **parameters)
+    async with await database.open_autocommit_connection() as connection:
+        return await paged_query.fetch_page_on_connection(connection, search.cursor, parameters)

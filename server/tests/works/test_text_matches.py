@@ -7,8 +7,9 @@ from geolda.works.schemas import WorkSort
 
 @pytest.fixture(autouse=True)
 async def catalog(create_work, monkeypatch):
-    """80 works around a window of 40. Three in four match "sea", and prices repeat."""
-    monkeypatch.setattr(text_matches, "SCAN_WINDOW_SIZE", 40)
+    """80 works with repeating prices. "sea" is common (3 in 4) and "moon" is rare (1 in 4)."""
+    monkeypatch.setattr(text_matches, "SAMPLE_SIZE", 8)
+    monkeypatch.setattr(text_matches, "MAXIMUM_SCAN_SIZE", 40)
     search.build_text_query.cache_clear()
     for index in range(80):
         subject = "sea" if index % 4 else "moon"
@@ -20,26 +21,26 @@ async def catalog(create_work, monkeypatch):
 @pytest.mark.parametrize(
     ("query", "sort"), [("moon", "newest"), *(("sea", sort) for sort in WorkSort)]
 )
-async def test_pages_across_window_hold_every_match_in_order(list_titles, query, sort):
+async def test_pages_hold_every_match_in_order(list_titles, query, sort):
     expected = [title for title in await list_titles(sort=sort) if query in title]
 
     assert await list_titles(query=query, sort=sort) == expected
 
 
-async def test_pages_from_token_index_hold_every_match_in_order(list_titles, monkeypatch):
-    monkeypatch.setattr(text_matches, "SCAN_WINDOW_SIZE", 5)
+async def test_common_word_beyond_maximum_scan_size_loses_no_match(list_titles, monkeypatch):
+    monkeypatch.setattr(text_matches, "MAXIMUM_SCAN_SIZE", 12)
     expected = [title for title in await list_titles(sort="priceAsc") if "sea" in title]
 
     assert await list_titles(query="sea", sort="priceAsc") == expected
 
 
-async def test_filter_applies_beyond_window(list_titles):
+async def test_filter_applies_beyond_sample(list_titles):
     expected = [title for title in await list_titles(minPrice=20_000) if "moon" in title]
 
     assert await list_titles(query="moon", minPrice=20_000) == expected
 
 
-async def test_window_full_of_hidden_seller_works_loses_no_match(
+async def test_scan_full_of_hidden_seller_works_loses_no_match(
     list_titles, create_user, create_work
 ):
     expected = await list_titles(query="moon")
