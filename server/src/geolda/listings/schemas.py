@@ -64,7 +64,7 @@ class WorkUpdate(OptionalWorkFields):
 class RelistRequest(ApiModel):
     """A repeated `clientId` returns the work that it created."""
 
-    client_id: ClientId
+    client_id: ClientId | None = None
 
 
 class ListingGroup(StrEnum):
