@@ -52,6 +52,36 @@ test('a withdrawn work is relisted as an auction', async ({ openApp, signUp }) =
   ]);
 });
 
+test('a retry after a lost response leaves one draft, with the latest title', async ({
+  openApp,
+  signUp,
+}) => {
+  const page = await openApp('editor', await signUp('Sea Studio'));
+  await page.getByRole('tab', { name: 'Details' }).click();
+  await page.getByLabel('Title').fill('Sunset');
+  await page.route('**/works', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.getByRole('button', { name: 'Save draft' }).click();
+  await expect(page.getByText('Check your connection and try again.')).toBeVisible();
+
+  await page.getByLabel('Title').fill('Sunrise');
+  await page.getByRole('button', { name: 'Save draft' }).click();
+
+  await expect(page.getByRole('link')).toHaveText([/Sunrise/]);
+});
+
+test('a new request appears on a work found by its title', async ({ openApp, signUp }) => {
+  const [seller, buyer] = await Promise.all([signUp('Sea Studio'), signUp('Blue Door')]);
+  const work = await seller.publishWork({ title: '달항아리' });
+  await seller.publishWork();
+  const page = await openApp('my-listings', seller);
+  await page.getByRole('searchbox').fill('항아리');
+  await expect(page.getByRole('link')).toHaveText([/달항아리/]);
+
+  await buyer.http.post('/transactions', { workId: work.id, expectedPrice: work.price });
+
+  await expect(page.getByText('Answer 1 purchase request')).toBeVisible();
+});
+
 test('an edited price shows on Work Detail', async ({ openApp, signUp }) => {
   const seller = await signUp('Sea Studio');
   const page = await openApp(`works/${(await seller.publishWork()).id}`, seller);

@@ -1,4 +1,6 @@
+import { patchResponse, UNKNOWN_ID } from './captureSteps';
 import { type Capture, type CaptureContext, defineCaptures } from './defineCaptures';
+import { pressButton } from '../../e2e/support/pressButton';
 
 type PathFinder = (context: CaptureContext) => Promise<string>;
 type Interaction = NonNullable<Capture['interact']>;
@@ -23,14 +25,9 @@ function findClosedAuctionPath(status: 'won' | 'lost'): PathFinder {
     `works/${(await http.get('/me/offers', { params: { status } })).data.items[0].id}`;
 }
 
-const serveExtremeFields: Capture['preparePage'] = (page) =>
-  page.route(/127\.0\.0\.1:\d+\/works\/[^/]+$/, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), ...EXTREME_FIELDS } });
-  });
+const serveExtremeFields = patchResponse(/\/works\/[^/]+$/, () => EXTREME_FIELDS);
 
-const pressOffer: Interaction = (page, text) =>
-  page.getByRole('button', { name: text.auctions.offer.button, exact: true }).click();
+const pressOffer: Interaction = (page, text) => pressButton(page, text.auctions.offer.button);
 
 const sunsetPath = findWorkPath('West Sea Sunset');
 const orbitPath = findWorkPath('Orbit');
@@ -80,7 +77,7 @@ defineCaptures([
     endpoint: /^\/works\//,
   },
   { name: 'offer-history-empty', path: findWorkPath('Around the Pole Star', '/offers') },
-  { name: 'offer-history-not-found', path: 'works/00000000-0000-4000-8000-000000000000/offers' },
+  { name: 'offer-history-not-found', path: `works/${UNKNOWN_ID}/offers` },
   { name: 'my-offers', login: 'collector', path: 'my-offers', endpoint: /^\/me\/offers/ },
   { name: 'my-offers-empty', login: 'newUser', path: 'my-offers' },
   {

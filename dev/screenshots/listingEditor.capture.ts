@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { UNKNOWN_ID } from './captureSteps';
 import { type Capture, defineCaptures } from './defineCaptures';
 import { pickPhotos } from '../../e2e/support/pickPhotos';
+import { pressButton } from '../../e2e/support/pressButton';
+import { getListingBackupKey } from '../../src/constants/storageKeys';
 
 type Interaction = NonNullable<Capture['interact']>;
 
@@ -24,8 +27,7 @@ async function disruptUploads(page: Page): Promise<void> {
   });
 }
 
-const openSourceSheet: Interaction = (page, text) =>
-  page.getByRole('button', { name: text.photos.add }).click();
+const openSourceSheet: Interaction = (page, text) => pressButton(page, text.photos.add);
 
 function openStep(step: 'details' | 'price'): Interaction {
   return (page, text) => page.getByRole('tab', { name: text.listings.editor.steps[step] }).click();
@@ -41,7 +43,7 @@ defineCaptures([
       page.addInitScript(() => localStorage.setItem('photoPermission', 'denied')),
     async interact(page, text) {
       await openSourceSheet(page, text);
-      await page.getByRole('button', { name: text.photos.library }).click();
+      await pressButton(page, text.photos.library);
       await page.getByRole('button', { name: text.common.openSettings }).waitFor();
     },
   },
@@ -67,11 +69,12 @@ defineCaptures([
       await openStep('details')(page, text);
       await page.getByLabel(text.listings.fields.title).fill('A very long title '.repeat(4));
       await page.getByLabel(text.listings.fields.widthCm).fill('1200.5');
-      await page.getByRole('button', { name: text.common.continue }).click();
+      await pressButton(page, text.common.continue);
     },
   },
   {
     name: 'editor-auction',
+    hasOfflineState: true,
     ...NEW_LISTING,
     async interact(page, text) {
       await openStep('price')(page, text);
@@ -80,10 +83,29 @@ defineCaptures([
       await page.getByLabel(text.listings.fields.minIncrement).fill('5000');
     },
   },
+  {
+    name: 'editor-discard',
+    ...NEW_LISTING,
+    async interact(page, text) {
+      await openStep('details')(page, text);
+      await page.getByLabel(text.listings.fields.title).fill('Sunset');
+      await pressButton(page, text.common.close);
+    },
+  },
+  {
+    name: 'editor-restored',
+    ...NEW_LISTING,
+    preparePage: (page) =>
+      page.addInitScript(
+        (key) => localStorage.setItem(key, JSON.stringify({ title: 'Sunset', medium: 'Crayon' })),
+        getListingBackupKey(undefined),
+      ),
+    interact: openStep('details'),
+  },
   { name: 'editor-edit', ...PUBLISHED_LISTING, endpoint: /^\/works\/./ },
   { name: 'editor-details', ...PUBLISHED_LISTING, interact: openStep('details') },
   { name: 'editor-price', ...PUBLISHED_LISTING, interact: openStep('price') },
   { name: 'editor-not-editable', ...PUBLISHED_LISTING, login: 'buyer' },
-  { name: 'editor-not-found', login: 'artist', path: `editor/${crypto.randomUUID()}` },
+  { name: 'editor-not-found', login: 'artist', path: `editor/${UNKNOWN_ID}` },
   { name: 'editor-guest', path: 'editor' },
 ]);

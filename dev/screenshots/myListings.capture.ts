@@ -1,4 +1,8 @@
+import type { Page } from '@playwright/test';
+
+import { patchResponse } from './captureSteps';
 import { type CaptureContext, defineCaptures } from './defineCaptures';
+import { pressButton } from '../../e2e/support/pressButton';
 
 const LARGE_COUNTS = { draft: 24, active: 148, sold: 326, ended: 57 };
 const LONG_TITLE = 'The Last Light of a Winter Evening over Hyeopjae Beach, Jeju';
@@ -19,15 +23,37 @@ async function createWithdrawnWork({ http, findWork }: CaptureContext): Promise<
   return id;
 }
 
+async function createDraftsPath({ http }: CaptureContext): Promise<string> {
+  await http.post('/works', { title: LONG_TITLE, clientId: 'long-title-draft' });
+  return 'my-listings?tab=draft';
+}
+
+async function searchTitles(page: Page, query: string): Promise<void> {
+  await page.getByRole('searchbox').fill(query);
+  await page.keyboard.press('Enter');
+}
+
 defineCaptures([
   { name: 'my-listings', login: 'artist', path: 'my-listings', endpoint: /^\/me\/listing/ },
   {
-    name: 'my-listings-drafts',
+    name: 'my-listings-search',
     login: 'artist',
-    async path({ http }) {
-      await http.post('/works', { title: LONG_TITLE });
-      return 'my-listings?tab=draft';
-    },
+    path: 'my-listings',
+    interact: (page) => searchTitles(page, 'surf'),
+  },
+  {
+    name: 'my-listings-no-matches',
+    login: 'artist',
+    path: 'my-listings',
+    interact: (page) => searchTitles(page, 'volcano'),
+  },
+  { name: 'my-listings-drafts', login: 'artist', path: createDraftsPath },
+  {
+    name: 'my-listings-delete-draft',
+    login: 'artist',
+    path: createDraftsPath,
+    interact: (page, text) =>
+      pressButton(page, text.listings.list.deleteDraft.replace('{{title}}', LONG_TITLE)),
   },
   {
     name: 'my-listings-ended',
@@ -41,10 +67,7 @@ defineCaptures([
     name: 'my-listings-extreme',
     login: 'artist',
     path: 'my-listings?tab=sold',
-    preparePage: (page) =>
-      page.route('**/me/listing-counts', async (route) =>
-        route.fulfill({ response: await route.fetch(), json: LARGE_COUNTS }),
-      ),
+    preparePage: patchResponse(/\/me\/listing-counts/, () => LARGE_COUNTS),
   },
   { name: 'my-listings-empty', login: 'newUser', path: 'my-listings' },
   { name: 'my-listings-guest', path: 'my-listings' },
@@ -52,8 +75,7 @@ defineCaptures([
     name: 'own-work-withdraw',
     login: 'artist',
     path: async ({ findWork }) => `works/${(await findWork('Surf at Hyeopjae')).id}`,
-    interact: (page, text) =>
-      page.getByRole('button', { name: text.listings.owner.withdraw.action }).click(),
+    interact: (page, text) => pressButton(page, text.listings.owner.withdraw.action),
   },
   {
     name: 'own-work-withdrawn',
