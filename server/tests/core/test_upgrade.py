@@ -12,9 +12,11 @@ from geolda.activity.queries import list_notifications
 from geolda.artists.queries import search_artists
 from geolda.database import Database
 from geolda.models.work import IS_ACTIVE, Work
+from geolda.users.queries import find_user_by_email
 from geolda.works.text_search import build_text_parameters, build_token_condition
 
 USER_ID = uuid4()
+FULL_WIDTH_EMAIL = "\N{FULLWIDTH LATIN SMALL LETTER A}rtist@example.com"
 INSERT_RELEASED_ROWS = text("""
     WITH artist AS (
         INSERT INTO users (
@@ -23,7 +25,7 @@ INSERT_RELEASED_ROWS = text("""
             recent_sale_count, rating_sum, rating_count, region
         )
         VALUES (
-            :user_id, 'artist@example.com', 'Morning Studio', '', 'ko', true, 'member', 'active',
+            :user_id, :email, 'Morning Studio', '', 'ko', true, 'member', 'active',
             '{}', now(), false, 0, 0, 0, 0, 'seoul'
         )
     ), work AS (
@@ -54,7 +56,9 @@ async def upgraded_session():
         await asyncio.to_thread(command.downgrade, config, "base")
         await asyncio.to_thread(command.upgrade, config, "0003")
         async with database.begin_transaction() as session:
-            await session.execute(INSERT_RELEASED_ROWS, {"user_id": USER_ID})
+            await session.execute(
+                INSERT_RELEASED_ROWS, {"user_id": USER_ID, "email": FULL_WIDTH_EMAIL}
+            )
 
         await asyncio.to_thread(command.upgrade, config, "head")
 
@@ -84,3 +88,9 @@ async def test_work_index_finds_stored_title(upgraded_session):
     statement = select(Work.title).where(IS_ACTIVE, build_token_condition(Work.search_text))
 
     assert await upgraded_session.scalar(statement, build_text_parameters("moon")) == "Moon Jar"
+
+
+async def test_full_width_email_is_found_by_normalized_address(upgraded_session):
+    user = await find_user_by_email(upgraded_session, "artist@example.com")
+
+    assert user.id == USER_ID
