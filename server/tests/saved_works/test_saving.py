@@ -123,12 +123,13 @@ async def test_concurrent_saves_stop_at_limit(buyer_client, create_work, set_sav
     assert len(await list_saved_titles(buyer_client)) == 2
 
 
-async def test_query_count_does_not_grow_with_list(buyer_client, create_work, record_queries):
+@pytest.mark.parametrize("path", ["/me/saved-works", "/me/saved-work-ids"])
+async def test_query_count_does_not_grow_with_list(buyer_client, create_work, record_queries, path):
     query_counts = set()
     for _ in range(3):
         await save_work(buyer_client, await create_work())
         with record_queries() as statements:
-            await list_saved_titles(buyer_client)
+            (await buyer_client.get(path)).raise_for_status()
         query_counts.add(len(statements))
 
     assert len(query_counts) == 1
