@@ -29,6 +29,7 @@ RECOVERY_BY_IP_ADDRESS = RateLimit("recoveryByIpAddress", 300, timedelta(hours=1
 RESET_ATTEMPT_BY_EMAIL = RateLimit("resetAttemptByEmail", 30, timedelta(days=1))
 PASSWORD_CHANGE_BY_USER = RateLimit("passwordChangeByUser", 30, timedelta(minutes=15))
 EMAIL_BY_RECIPIENT = RateLimit("emailByRecipient", 10, timedelta(hours=1))
+CONSENT_BY_USER = RateLimit("consentByUser", 5, timedelta(hours=1))
 UPLOAD_BY_USER = RateLimit("uploadByUser", 600, timedelta(hours=1))
 MESSAGE_BY_USER = RateLimit("messageByUser", 300, timedelta(minutes=1))
 REPORT_BY_USER = RateLimit("reportByUser", 60, timedelta(hours=1))

@@ -1,15 +1,11 @@
-from datetime import timedelta
-
 from fastapi import APIRouter
 
 from geolda.dependencies import AppDatabase, AppSettings, RequestSession
 from geolda.guardian_consent import pages, service
 from geolda.guardian_consent.schemas import GuardianConsentRequest, GuardianContact
-from geolda.rate_limits import EMAIL_BY_RECIPIENT, RateLimit, enforce_rate_limit
+from geolda.rate_limits import CONSENT_BY_USER, EMAIL_BY_RECIPIENT, enforce_rate_limit
 from geolda.users.authentication import SignedInViewer
 from geolda.users.schemas import CurrentUser
-
-CONSENT_BY_USER = RateLimit("consentByUser", 5, timedelta(hours=1))
 
 router = APIRouter(tags=["guardianConsent"])
 router.include_router(pages.router)
