@@ -23,7 +23,8 @@ export function AppText({
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={2}
+      // The largest variants grow less, so that a price or a long word stays on one line.
+      maxFontSizeMultiplier={variant === 'price' || variant === 'title' ? 1.4 : 2}
       style={[
         typography[variant],
         { color: colors[color] },

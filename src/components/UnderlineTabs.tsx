@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
@@ -13,6 +13,7 @@ interface UnderlineTabsProps<Value> extends SelectionProps<Value> {
   options: (Option<Value> & { badgeCount?: number })[];
 }
 
+/** Fills the width, and scrolls when the labels do not fit. */
 export function UnderlineTabs<Value extends string>({
   options,
   value,
@@ -21,7 +22,15 @@ export function UnderlineTabs<Value extends string>({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.tabs}>
+    <ScrollView
+      role="tablist"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      alwaysBounceHorizontal={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.tabs}
+      contentContainerStyle={styles.content}
+    >
       {options.map((option) => {
         const { label, badgeCount = 0 } = option;
         const isSelected = option.value === value;
@@ -34,42 +43,37 @@ export function UnderlineTabs<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
-            <AppText
-              weight="semiBold"
-              color={isSelected ? 'primary' : 'onSurfaceVariant'}
-              isCentered
-              style={styles.label}
-            >
+            <AppText weight="semiBold" color={isSelected ? 'primary' : 'onSurfaceVariant'}>
               {label}
             </AppText>
             <CountBadge count={badgeCount} style={styles.badge} />
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tabs: {
-    flexDirection: 'row',
+    flexGrow: 0,
+    flexShrink: 0,
     borderBottomWidth: 1,
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
+  content: { flexGrow: 1 },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     minHeight: 46,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderBottomWidth: 3,
     borderColor: colors.transparent,
   },
-  label: { flexShrink: 1 },
   badge: { alignSelf: 'center' },
   selectedTab: { borderColor: colors.primary },
 }));

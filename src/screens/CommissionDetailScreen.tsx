@@ -8,7 +8,7 @@ import { ScrollContent } from '../components/layout/ScrollContent';
 import { Notice } from '../components/Notice';
 import { AuthGuard } from '../components/states/AuthGuard';
 import { QueryView } from '../components/states/QueryView';
-import { TradeCardsSkeleton } from '../components/trades/TradeCard';
+import { TradeDetailSkeleton } from '../components/trades/TradeDetailSkeleton';
 import { TradeOverview } from '../components/trades/TradeOverview';
 import { useReportUserAction } from '../components/trades/useReportUserAction';
 import { CommissionActionBar } from '../features/commissions/CommissionActionBar';
@@ -41,7 +41,7 @@ export function CommissionDetailScreen({ route }: ScreenProps<'CommissionDetail'
       <AuthGuard icon="brush-outline" title={t('commissions.guestTitle')}>
         <QueryView
           query={query}
-          skeleton={<TradeCardsSkeleton cardCount={2} />}
+          skeleton={<TradeDetailSkeleton />}
           errorTitle={t('commissions.errorTitle')}
           notFoundTitle={t('commissions.notFoundTitle')}
         >

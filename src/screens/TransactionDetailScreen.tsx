@@ -10,7 +10,7 @@ import type { ListRowProps } from '../components/ListRow';
 import { AuthGuard } from '../components/states/AuthGuard';
 import { QueryView } from '../components/states/QueryView';
 import { SafetyNotice } from '../components/trades/SafetyNotice';
-import { TradeCardsSkeleton } from '../components/trades/TradeCard';
+import { TradeDetailSkeleton } from '../components/trades/TradeDetailSkeleton';
 import { useReportUserAction } from '../components/trades/useReportUserAction';
 import { useBlockAction } from '../features/blocks/useBlockAction';
 import { TransactionRatings } from '../features/ratings/TransactionRatings';
@@ -70,7 +70,7 @@ export function TransactionDetailScreen({ route }: ScreenProps<'TransactionDetai
       <AuthGuard icon="receipt-outline" title={t('transactions.guestTitle')}>
         <QueryView
           query={query}
-          skeleton={<TradeCardsSkeleton cardCount={2} />}
+          skeleton={<TradeDetailSkeleton />}
           errorTitle={t('transactions.errorTitle')}
           notFoundTitle={t('transactions.notFoundTitle')}
         >

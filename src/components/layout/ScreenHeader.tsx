@@ -42,6 +42,7 @@ export function ScreenHeader({
             variant={variant === 'tab' ? 'title' : 'heading'}
             role="heading"
             numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
           >
             {title}
           </AppText>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRequireAccount } from '../../hooks/useRequireAccount';
 import type { PartyRole, UserSummary } from '../../services/api/generated';
 import { formatUserName } from '../../utils/format';
@@ -23,6 +24,7 @@ export function CounterpartyRow({ role, counterparty }: TradeParties): ReactElem
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const requireAccount = useRequireAccount();
+  const isLargeText = useIsLargeText();
   const roleLabel = t(`transactions.roles.${role === 'buyer' ? 'seller' : 'buyer'}`);
   const openChat = (): void => navigation.navigate('Chat', { userId: counterparty.id });
   const identity = (
@@ -43,7 +45,7 @@ export function CounterpartyRow({ role, counterparty }: TradeParties): ReactElem
       <Touchable
         role="link"
         onPress={() => navigation.push('ArtistProfile', { artistId: counterparty.id })}
-        style={styles.profileLink}
+        style={[styles.profileLink, isLargeText && styles.fullWidthLink]}
       >
         {identity}
       </Touchable>
@@ -75,5 +77,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  fullWidthLink: { flexBasis: '100%' },
   name: { flex: 1 },
 });

@@ -56,10 +56,10 @@ export function TradeCard({
   );
 }
 
-export function TradeCardsSkeleton({ cardCount = 4 }: { cardCount?: number }): ReactElement {
+export function TradeCardsSkeleton(): ReactElement {
   return (
     <SkeletonGroup>
-      {Array.from({ length: cardCount }, (_, index) => (
+      {Array.from({ length: 4 }, (_, index) => (
         <Card key={index} style={[styles.card, styles.row]}>
           <SkeletonBlock width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
           <SkeletonLines />

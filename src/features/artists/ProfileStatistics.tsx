@@ -23,7 +23,7 @@ function Statistic({ value, label, hasStar }: StatisticProps): ReactElement {
     <View accessible aria-label={`${value}, ${label}`} style={styles.statistic}>
       <View style={styles.value}>
         {hasStar && <Icon name="star" size={16} color="star" />}
-        <AppText variant="heading" maxFontSizeMultiplier={1.5}>
+        <AppText variant="heading" maxFontSizeMultiplier={1.4}>
           {value}
         </AppText>
       </View>
