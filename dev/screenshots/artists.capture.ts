@@ -1,19 +1,6 @@
-import type { Page } from '@playwright/test';
-
+import { patchResponse, UNKNOWN_ID } from './captureSteps';
 import { type CaptureContext, defineCaptures } from './defineCaptures';
-
-const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
-
-function overrideResponse(url: RegExp, overrides: object): (page: Page) => Promise<unknown> {
-  return (page) =>
-    page.route(url, async (route) => {
-      if (route.request().isNavigationRequest()) {
-        return route.continue();
-      }
-      const response = await route.fetch();
-      return route.fulfill({ response, json: { ...(await response.json()), ...overrides } });
-    });
-}
+import { pressButton } from '../../e2e/support/pressButton';
 
 async function getProfilePath({ findWork }: CaptureContext): Promise<string> {
   return `artists/${(await findWork('West Sea Sunset')).sellerId}`;
@@ -50,7 +37,16 @@ defineCaptures([
     name: 'artist-profile-menu',
     login: 'buyer',
     path: getProfilePath,
-    interact: (page, text) => page.getByRole('button', { name: text.common.moreOptions }).click(),
+    interact: (page, text) => pressButton(page, text.common.moreOptions),
+  },
+  {
+    name: 'artist-profile-block-dialog',
+    login: 'buyer',
+    path: getProfilePath,
+    async interact(page, text) {
+      await pressButton(page, text.common.moreOptions);
+      await pressButton(page, text.blocks.block);
+    },
   },
   { name: 'artist-profile-own', login: 'artist', path: getOwnProfilePath },
   { name: 'artist-profile-new-user', login: 'newUser', path: getOwnProfilePath },
@@ -64,13 +60,13 @@ defineCaptures([
   {
     name: 'artist-profile-extreme',
     path: getProfilePath,
-    preparePage: overrideResponse(/\/artists\/[^/]{36}$/, {
+    preparePage: patchResponse(/\/artists\/[^/]{36}$/, () => ({
       displayName: '바람과 파도와 노을을 그리는 작업실들',
       avatarUrl: null,
       workCount: 1500,
       followerCount: 128_400,
       ratingCount: 1038,
-    }),
+    })),
   },
   { name: 'artist-profile-not-found', path: `artists/${UNKNOWN_ID}` },
   {
@@ -82,7 +78,7 @@ defineCaptures([
   {
     name: 'popular-artists-empty',
     path: 'popular-artists',
-    preparePage: overrideResponse(/\/artists\/popular/, { items: [], nextCursor: null }),
+    preparePage: patchResponse(/\/artists\/popular/, () => ({ items: [], nextCursor: null })),
   },
   { name: 'following', login: 'buyer', path: 'following', endpoint: /^\/me\/following/ },
   { name: 'following-empty', login: 'newUser', path: 'following' },
@@ -101,7 +97,7 @@ defineCaptures([
   {
     name: 'wall-preview-large',
     path: getWallPath,
-    preparePage: overrideResponse(/\/works\/[^/]{36}$/, { widthCm: 483.5, heightCm: 362.5 }),
+    preparePage: patchResponse(/\/works\/[^/]{36}$/, () => ({ widthCm: 483.5, heightCm: 362.5 })),
     interact: (page, text) =>
       page.getByRole('radio', { name: text.wallPreview.colors.navy }).click(),
   },

@@ -1,18 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
+import { patchResponse, UNKNOWN_ID } from './captureSteps';
 import { type Capture, type CaptureContext, defineCaptures } from './defineCaptures';
+import { pressButton } from '../../e2e/support/pressButton';
 import type { StoredImage, WorkSummary } from '../../src/services/api/generated';
 
 function getWorkPath(title: string): Capture['path'] {
   return async ({ findWork }: CaptureContext) => `works/${(await findWork(title)).id}`;
 }
 
-function applyExtremeContent(work: WorkSummary): object {
+function getExtremeFields(work: WorkSummary): object {
   const panorama: Partial<StoredImage> = { ...work.cover, width: 2048, height: 320 };
   return {
-    ...work,
     title: '해 질 무렵 협재 바닷가에서 Evening light over the long shore of Hyeopjae',
     sellerName: 'Westward Window Work',
     description: '파도가 밀려오는 저녁 바다를 그렸습니다. Painted on the shore. '.repeat(30),
@@ -23,23 +22,9 @@ function applyExtremeContent(work: WorkSummary): object {
   };
 }
 
-async function serveExtremeContent(page: Page): Promise<void> {
-  await page.route(/\/works(\?|\/[\w-]+$)/, async (route) => {
-    if (route.request().isNavigationRequest()) {
-      return route.continue();
-    }
-    const response = await route.fetch();
-    const body = await response.json();
-    const json = body.items
-      ? { ...body, items: body.items.map(applyExtremeContent) }
-      : applyExtremeContent(body);
-    return route.fulfill({ response, json });
-  });
-}
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
+const serveExtremeList = patchResponse<{ items: WorkSummary[] }>(/\/works\?/, ({ items }) => ({
+  items: items.map((work) => ({ ...work, ...getExtremeFields(work) })),
+}));
 
 async function submitSearch(page: Page, query: string): Promise<void> {
   await page.getByRole('searchbox').fill(query);
@@ -57,7 +42,7 @@ defineCaptures([
       ),
   },
   { name: 'explore', login: 'buyer', path: 'explore', endpoint: /^\/works$/ },
-  { name: 'explore-extreme', path: 'explore', preparePage: serveExtremeContent },
+  { name: 'explore-extreme', path: 'explore', preparePage: serveExtremeList },
   { name: 'explore-search', path: 'explore', interact: (page) => submitSearch(page, 'sea') },
   {
     name: 'explore-empty',
@@ -100,6 +85,16 @@ defineCaptures([
     },
   },
   {
+    name: 'explore-filtered',
+    path: 'explore?category=painting',
+    async interact(page, text) {
+      await pressButton(page, text.explore.filters);
+      await page.getByRole('radio', { name: text.explore.sizes.medium }).click();
+      await page.getByRole('radio', { name: text.explore.colors.blue }).click();
+      await pressButton(page, text.explore.showWorks);
+    },
+  },
+  {
     name: 'explore-sort',
     path: 'explore',
     interact: (page, text) => page.getByRole('button', { name: text.explore.sortBy }).click(),
@@ -115,7 +110,7 @@ defineCaptures([
   {
     name: 'work-detail-extreme',
     path: getWorkPath('Surf at Hyeopjae'),
-    preparePage: serveExtremeContent,
+    preparePage: patchResponse(/\/works\/[\w-]+$/, getExtremeFields),
   },
   {
     name: 'work-detail-related',
@@ -127,7 +122,16 @@ defineCaptures([
         .evaluate((heading) => heading.scrollIntoView());
     },
   },
-  { name: 'work-detail-not-found', path: `works/${randomUUID()}` },
+  {
+    name: 'work-detail-not-cached',
+    path: 'explore',
+    async interact(page, text) {
+      await page.context().setOffline(true);
+      await page.getByRole('link').first().click();
+      await page.getByText(text.states.offlineMessage).waitFor();
+    },
+  },
+  { name: 'work-detail-not-found', path: `works/${UNKNOWN_ID}` },
   {
     name: 'image-viewer',
     path: getWorkPath('Moon over Reeds'),

@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { UNKNOWN_ID } from './captureSteps';
 import { type Capture, type CaptureContext, defineCaptures } from './defineCaptures';
-import { expect } from '../../e2e/support/fixtures';
+import { pressButton } from '../../e2e/support/pressButton';
 import type { ConversationSummary } from '../../src/services/api/generated';
 
+const RECEIVED_TEXT = 'Beautiful. When can you send it?';
 const LONG_TEXT =
   '액자 포함해서 보내 주실 수 있을까요? https://example.com/a-very-long-address/without-any-spaces-in-it/0123456789012345678901234567890123456789\nThank you!';
 
@@ -37,25 +39,43 @@ function refuseMessages(page: Page): Promise<void> {
   );
 }
 
+const sendMessage: NonNullable<Capture['interact']> = async (page, text) => {
+  await page.getByRole('textbox').fill(LONG_TEXT);
+  await pressButton(page, text.chat.send);
+};
+
 defineCaptures([
   { name: 'messages', login: 'artist', path: 'messages', endpoint: /^\/conversations/ },
   { name: 'messages-empty', login: 'newUser', path: 'messages' },
+  {
+    name: 'messages-queued',
+    login: 'newUser',
+    path: getArtistChatPath,
+    async interact(page, text) {
+      await page.context().setOffline(true);
+      await page.getByText(text.chat.offlineBanner).waitFor();
+      await sendMessage(page, text);
+      await pressButton(page, text.common.back);
+      await page.getByRole('tab', { name: text.tabs.Messages }).click();
+    },
+  },
   { name: 'messages-guest', path: 'messages' },
   { name: 'chat', login: 'artist', path: getChatPath('Blue Door'), endpoint: /\/messages$/ },
   { name: 'chat-empty', login: 'newUser', path: getArtistChatPath },
   { name: 'chat-minor', login: 'childArtist', path: getArtistChatPath },
-  { name: 'chat-not-found', login: 'newUser', path: 'chat/00000000-0000-4000-8000-000000000000' },
+  { name: 'chat-not-found', login: 'newUser', path: `chat/${UNKNOWN_ID}` },
+  { name: 'chat-guest', path: getArtistChatPath },
   {
     name: 'chat-menu',
     login: 'artist',
     path: getChatPath('Blue Door'),
-    interact: (page, text) => page.getByRole('button', { name: text.common.moreOptions }).click(),
+    interact: (page, text) => pressButton(page, text.common.moreOptions),
   },
   {
     name: 'chat-message-actions',
     login: 'artist',
     path: getChatPath('Blue Door'),
-    interact: (page) => page.getByText('Beautiful. When can you send it?').click(),
+    interact: (page) => page.getByText(RECEIVED_TEXT).click(),
   },
   {
     name: 'chat-refused',
@@ -63,9 +83,27 @@ defineCaptures([
     path: getChatPath('Blue Door'),
     preparePage: refuseMessages,
     async interact(page, text) {
-      await page.getByRole('textbox').fill(LONG_TEXT);
-      await page.getByRole('button', { name: text.chat.send, exact: true }).click();
-      await expect(page.getByText(text.errors.blocked)).toBeVisible();
+      await sendMessage(page, text);
+      await page.getByText(text.errors.blocked).waitFor();
+    },
+  },
+  {
+    name: 'chat-delete-dialog',
+    login: 'artist',
+    path: getChatPath('Blue Door'),
+    preparePage: refuseMessages,
+    async interact(page, text) {
+      await sendMessage(page, text);
+      await pressButton(page, text.common.delete);
+    },
+  },
+  {
+    name: 'chat-report-message',
+    login: 'artist',
+    path: getChatPath('Blue Door'),
+    async interact(page, text) {
+      await page.getByText(RECEIVED_TEXT).click();
+      await pressButton(page, text.chat.reportMessage);
     },
   },
   {

@@ -1,10 +1,9 @@
 /** Captures screens of the seeded app into the ignored screenshots/ directory. */
-import type { Page } from '@playwright/test';
-import axios from 'axios';
+import type { Page, Route } from '@playwright/test';
 
 import { ApiServer } from '../../e2e/support/ApiServer';
-import { ApiUser } from '../../e2e/support/ApiUser';
-import { test as appTest, expect } from '../../e2e/support/fixtures';
+import { ApiUser, createHttpClient } from '../../e2e/support/ApiUser';
+import { type AppFixtures, test as appTest, expect } from '../../e2e/support/fixtures';
 import { english } from '../../src/i18n/en';
 import { korean } from '../../src/i18n/ko';
 import type { WorkSummary } from '../../src/services/api/generated';
@@ -22,6 +21,8 @@ export interface Capture {
   path: string | ((context: CaptureContext) => Promise<string>);
   /** Adds loading, error and offline captures by holding or failing the matching API requests. */
   endpoint?: RegExp;
+  /** Adds only the offline capture, for a form or a sheet that has no `endpoint`. */
+  hasOfflineState?: boolean;
   /** Runs before the page loads. */
   preparePage?(page: Page): Promise<unknown>;
   /** Opens a sheet or fills a form. `text` is the app's text in the capture's language. */
@@ -77,60 +78,81 @@ async function saveScreenshot(page: Page, path: string): Promise<void> {
   }).toPass({ intervals: [200], timeout: 20_000 });
 }
 
-function defineCapture(
+const refreshTokenByEmail = new Map<string, string>();
+
+/** Signs in once per worker, because the server limits the sign-ins of one email. */
+async function getSignedInUser(server: ApiServer, email: string): Promise<ApiUser> {
+  const refreshToken = refreshTokenByEmail.get(email);
+  if (refreshToken) {
+    return ApiUser.restoreSession(server.url, refreshToken);
+  }
+  const user = await ApiUser.signIn(server.url, email);
+  refreshTokenByEmail.set(email, user.refreshToken);
+  return user;
+}
+
+async function openCapture(
+  { server, openApp }: Pick<AppFixtures, 'server' | 'openApp'>,
   capture: Capture,
   language: keyof typeof VARIANTS,
-  state?: 'loading' | 'error' | 'offline',
-): void {
-  const name = [capture.name, state, language].filter(Boolean).join('.');
-  const { text, options } = VARIANTS[language];
+): Promise<Page> {
+  const user = capture.login && (await getSignedInUser(server, logins.emails[capture.login]));
+  const http = user?.http ?? createHttpClient(server.url);
+  const findWork = async (query: string): Promise<WorkSummary> =>
+    (await http.get('/works', { params: { query } })).data.items[0];
+  const path =
+    typeof capture.path === 'string' ? capture.path : await capture.path({ http, findWork });
+  return openApp(path, user, { ...VARIANTS[language].options, preparePage: capture.preparePage });
+}
 
-  test(name, async ({ server, openApp }) => {
-    const user = capture.login && (await ApiUser.signIn(server.url, logins.emails[capture.login]));
-    const http = user?.http ?? axios.create({ baseURL: server.url });
-    const findWork = async (query: string): Promise<WorkSummary> =>
-      (await http.get('/works', { params: { query } })).data.items[0];
-    const path =
-      typeof capture.path === 'string' ? capture.path : await capture.path({ http, findWork });
-
-    const page = await openApp(path, user, {
-      ...options,
-      async preparePage(newPage) {
-        await capture.preparePage?.(newPage);
-        const isEndpoint = (url: URL): boolean =>
-          url.origin === server.url && Boolean(capture.endpoint?.test(url.pathname));
-        if (state === 'loading') {
-          await newPage.route(isEndpoint, () => {});
-        } else if (state === 'error') {
-          await newPage.route(isEndpoint, (route) => route.abort());
-        }
-      },
-    });
-
-    if (state === 'loading') {
-      await expect(page.getByRole('progressbar').first()).toBeVisible();
-    } else {
-      await waitUntilLoaded(page);
-    }
-    if (state === 'offline') {
-      await page.context().setOffline(true);
-      await expect(
-        page.getByRole('alert').filter({ hasText: text.states.offline }).last(),
-      ).toBeVisible();
-    } else if (!state && capture.interact) {
+/** Captures the content and then, in English, the same page offline. */
+function defineContentCapture(capture: Capture, language: keyof typeof VARIANTS): void {
+  const { text } = VARIANTS[language];
+  test(`${capture.name}.${language}`, async ({ server, openApp }) => {
+    const page = await openCapture({ server, openApp }, capture, language);
+    await waitUntilLoaded(page);
+    if (capture.interact) {
       await capture.interact(page, text);
       await waitUntilLoaded(page);
     }
-    await saveScreenshot(page, `screenshots/${name}.png`);
+    await saveScreenshot(page, `screenshots/${capture.name}.${language}.png`);
+
+    if (language === 'en' && (capture.endpoint || capture.hasOfflineState)) {
+      await page.context().setOffline(true);
+      await expect(page.getByText(text.states.offline).last()).toBeVisible();
+      await saveScreenshot(page, `screenshots/${capture.name}.offline.en.png`);
+    }
+  });
+}
+
+/** Holds the requests to `endpoint` for the loading capture, then fails them for the error one. */
+function defineFallbackCaptures(capture: Capture, endpoint: RegExp): void {
+  test(`${capture.name}.loading-and-error`, async ({ server, openApp }) => {
+    const heldRoutes: Route[] = [];
+    const isEndpoint = (url: URL): boolean =>
+      url.origin === server.url && endpoint.test(url.pathname);
+    async function preparePage(newPage: Page): Promise<void> {
+      await capture.preparePage?.(newPage);
+      await newPage.route(isEndpoint, (route) => void heldRoutes.push(route));
+    }
+
+    const page = await openCapture({ server, openApp }, { ...capture, preparePage }, 'en');
+    await expect(page.getByRole('progressbar').first()).toBeVisible();
+    await saveScreenshot(page, `screenshots/${capture.name}.loading.en.png`);
+
+    await page.route(isEndpoint, (route) => route.abort());
+    await Promise.all(heldRoutes.map((route) => route.abort()));
+    await waitUntilLoaded(page);
+    await saveScreenshot(page, `screenshots/${capture.name}.error.en.png`);
   });
 }
 
 export function defineCaptures(captures: Capture[]): void {
   for (const capture of captures) {
-    defineCapture(capture, 'en');
-    defineCapture(capture, 'ko');
-    for (const state of capture.endpoint ? (['loading', 'error', 'offline'] as const) : []) {
-      defineCapture(capture, 'en', state);
+    defineContentCapture(capture, 'en');
+    defineContentCapture(capture, 'ko');
+    if (capture.endpoint) {
+      defineFallbackCaptures(capture, capture.endpoint);
     }
   }
 }

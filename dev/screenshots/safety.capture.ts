@@ -1,19 +1,10 @@
-import type { Page } from '@playwright/test';
-
-import { type Capture, defineCaptures } from './defineCaptures';
+import { patchResponse } from './captureSteps';
+import { type CaptureContext, defineCaptures } from './defineCaptures';
+import { pressButton } from '../../e2e/support/pressButton';
 import type { CurrentUser, ReportItem } from '../../src/services/api/generated';
 
-/** Shows a state that the seed lacks, without changing the server that captures share. */
-function patchResponse<Body>(
-  urlPattern: RegExp,
-  getOverrides: (body: Body) => Partial<Body>,
-): Capture['preparePage'] {
-  return (page: Page) =>
-    page.route(urlPattern, async (route) => {
-      const response = await route.fetch();
-      const body = await response.json();
-      await route.fulfill({ response, json: { ...body, ...getOverrides(body) } });
-    });
+async function getWorkPath({ findWork }: CaptureContext): Promise<string> {
+  return `works/${(await findWork('Canola')).id}`;
 }
 
 function extendText(report: ReportItem): ReportItem {
@@ -35,11 +26,21 @@ const ADMIN_REPORTS = { login: 'moderator', path: 'admin/reports' } as const;
 defineCaptures([
   {
     name: 'report',
+    hasOfflineState: true,
     login: 'buyer',
-    path: async ({ findWork }) => `works/${(await findWork('Canola')).id}`,
+    path: getWorkPath,
     async interact(page, text) {
-      await page.getByRole('button', { name: text.common.report, exact: true }).click();
+      await pressButton(page, text.common.report);
       await page.getByRole('radio', { name: text.moderation.categories.copiedWork }).click();
+    },
+  },
+  {
+    name: 'report-errors',
+    login: 'buyer',
+    path: getWorkPath,
+    async interact(page, text) {
+      await pressButton(page, text.common.report);
+      await pressButton(page, text.moderation.report.submit);
     },
   },
   { name: 'admin-reports', ...ADMIN_REPORTS, endpoint: /^\/admin\/reports/ },
@@ -56,6 +57,23 @@ defineCaptures([
       page.getByRole('button', { name: text.moderation.admin.hide.label }).first().click(),
   },
   {
+    name: 'admin-reports-restore',
+    ...ADMIN_REPORTS,
+    async interact(page, text) {
+      await page.getByRole('tab', { name: text.moderation.admin.lists.history }).click();
+      await pressButton(page, text.moderation.admin.restore.label);
+    },
+  },
+  {
+    name: 'admin-reports-scrolled',
+    ...ADMIN_REPORTS,
+    interact: (page, text) =>
+      page
+        .getByRole('button', { name: text.moderation.admin.hide.label })
+        .last()
+        .scrollIntoViewIfNeeded(),
+  },
+  {
     name: 'admin-reports-empty',
     ...ADMIN_REPORTS,
     preparePage: patchResponse(REPORTS_URL, () => ({ items: [] })),
@@ -68,15 +86,16 @@ defineCaptures([
     })),
   },
   { name: 'admin-reports-forbidden', ...ADMIN_REPORTS, login: 'buyer' },
+  { name: 'admin-reports-guest', path: ADMIN_REPORTS.path },
   { name: 'account', login: 'childArtist', path: 'account', endpoint: CURRENT_USER_URL },
   { name: 'account-guest', path: 'account' },
-  { name: 'account-delete', login: 'buyer', path: 'account/delete' },
+  { name: 'account-delete', login: 'buyer', path: 'account/delete', hasOfflineState: true },
+  { name: 'account-delete-guest', path: 'account/delete' },
   {
     name: 'account-delete-confirm',
     login: 'buyer',
     path: 'account/delete',
-    interact: (page, text) =>
-      page.getByRole('button', { name: text.account.deletion.submit }).click(),
+    interact: (page, text) => pressButton(page, text.account.deletion.submit),
   },
   { name: 'account-browse-only', login: 'browseOnly', path: 'my-page' },
   {
@@ -85,7 +104,13 @@ defineCaptures([
     path: 'my-page',
     preparePage: patchResponse<CurrentUser>(CURRENT_USER_URL, () => ({ status: 'hidden' })),
   },
-  { name: 'guardian-consent', login: 'browseOnly', path: 'guardian-consent' },
+  {
+    name: 'guardian-consent',
+    login: 'browseOnly',
+    path: 'guardian-consent',
+    endpoint: CURRENT_USER_URL,
+  },
+  { name: 'guardian-consent-guest', path: 'guardian-consent' },
   { name: 'guardian-consent-granted', login: 'childArtist', path: 'guardian-consent' },
   {
     name: 'guardian-consent-withdrawn',
@@ -95,7 +120,7 @@ defineCaptures([
       consentWithdrawnAt: user.createdAt,
     })),
   },
-  { name: 'help', path: 'help' },
+  { name: 'help', path: 'help', hasOfflineState: true },
   {
     name: 'help-contact',
     path: 'help',

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { UNKNOWN_ID } from './captureSteps';
 import { type CaptureContext, defineCaptures } from './defineCaptures';
+import { pressButton } from '../../e2e/support/pressButton';
 import type {
   CommissionSummary,
   PartyRole,
@@ -8,7 +10,6 @@ import type {
   TransactionSummary,
 } from '../../src/services/api/generated';
 
-const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 const EXTREME_VALUE_BY_KEY: Record<string, unknown> = {
   title: 'Late afternoon surf at Hyeopjae, seen from the black rocks 2',
   displayName: '제주바다를그리는작은작업실과그친구들모임',
@@ -67,10 +68,6 @@ async function serveExtremeTransactions(page: Page): Promise<void> {
   });
 }
 
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
-
 const SELLING_LIST = { login: 'artist', path: 'transactions?tab=selling' } as const;
 const REQUESTED_SALE = {
   login: 'artist',
@@ -108,35 +105,43 @@ defineCaptures([
   {
     name: 'transaction-promise-dialog',
     ...REQUESTED_SALE,
-    interact: (page, text) => clickButton(page, text.transactions.actions.promise.label),
+    interact: (page, text) => pressButton(page, text.transactions.actions.promise.label),
+  },
+  {
+    name: 'transaction-decline-dialog',
+    ...REQUESTED_SALE,
+    interact: (page, text) => pressButton(page, text.transactions.actions.decline.label),
   },
   {
     name: 'transaction-cancel-sheet',
+    hasOfflineState: true,
     ...PROMISED_SALE,
-    interact: (page, text) => clickButton(page, text.common.cancel),
+    interact: (page, text) => pressButton(page, text.common.cancel),
   },
   {
     name: 'transaction-cancel-request-sheet',
     login: 'buyer',
     path: createTransactionPath('buyer', 'requested'),
-    interact: (page, text) => clickButton(page, text.transactions.cancel.requestLabel),
+    interact: (page, text) => pressButton(page, text.transactions.cancel.requestLabel),
   },
   {
     name: 'transaction-complete-dialog',
     ...PROMISED_SALE,
-    interact: (page, text) => clickButton(page, text.transactions.actions.complete.label),
+    interact: (page, text) => pressButton(page, text.transactions.actions.complete.label),
   },
   {
     name: 'transaction-menu',
     ...PROMISED_SALE,
-    interact: (page, text) => clickButton(page, text.common.moreOptions),
+    interact: (page, text) => pressButton(page, text.common.moreOptions),
   },
+  { name: 'transaction-guest', path: `transactions/${UNKNOWN_ID}` },
   { name: 'transaction-not-found', login: 'buyer', path: `transactions/${UNKNOWN_ID}` },
   {
     name: 'purchase-sheet',
+    hasOfflineState: true,
     login: 'buyer',
     path: async ({ findWork }) => `works/${(await findWork('Surf at Hyeopjae')).id}`,
-    interact: (page, text) => clickButton(page, text.transactions.purchase.request),
+    interact: (page, text) => pressButton(page, text.transactions.purchase.request),
   },
   {
     name: 'purchase-requested',
@@ -162,6 +167,8 @@ defineCaptures([
     login: 'buyer',
     path: createTransactionPath('buyer', 'promised', '/rate'),
   },
+  { name: 'rate-guest', path: `transactions/${UNKNOWN_ID}/rate` },
+  { name: 'rate-not-found', login: 'buyer', path: `transactions/${UNKNOWN_ID}/rate` },
   {
     name: 'reviews',
     path: getArtistPath,
@@ -181,19 +188,39 @@ defineCaptures([
   { name: 'commission-sent', login: 'buyer', path: getSentCommissionPath },
   {
     name: 'commission-quote-sheet',
+    hasOfflineState: true,
     login: 'artist',
     path: getSentCommissionPath,
-    interact: (page, text) => clickButton(page, text.commissions.accept.label),
+    interact: (page, text) => pressButton(page, text.commissions.accept.label),
   },
+  {
+    name: 'commission-decline-dialog',
+    login: 'artist',
+    path: getSentCommissionPath,
+    interact: (page, text) => pressButton(page, text.commissions.decline.label),
+  },
+  {
+    name: 'commission-withdraw-dialog',
+    login: 'buyer',
+    path: getSentCommissionPath,
+    interact: (page, text) => pressButton(page, text.commissions.withdraw.label),
+  },
+  { name: 'commission-guest', path: `commissions/${UNKNOWN_ID}` },
   { name: 'commission-not-found', login: 'buyer', path: `commissions/${UNKNOWN_ID}` },
-  { name: 'commission-form', login: 'buyer', path: getCommissionFormPath },
+  {
+    name: 'commission-form',
+    login: 'buyer',
+    path: getCommissionFormPath,
+    endpoint: /^\/artists\/[^/]{36}$/,
+  },
+  { name: 'commission-form-not-found', login: 'buyer', path: `artists/${UNKNOWN_ID}/commission` },
   { name: 'commission-form-guest', path: getCommissionFormPath },
   {
     name: 'commission-form-errors',
     login: 'buyer',
     path: getCommissionFormPath,
     async interact(page, text) {
-      await clickButton(page, text.commissions.form.submit);
+      await pressButton(page, text.commissions.form.submit);
       await page.getByText(text.commissions.form.deadlineHint).scrollIntoViewIfNeeded();
     },
   },

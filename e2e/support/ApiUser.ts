@@ -50,6 +50,11 @@ export class ApiUser {
     return new ApiUser(apiUrl, (await createHttpClient(apiUrl).post('/auth/login', body)).data);
   }
 
+  static async restoreSession(apiUrl: string, refreshToken: string): Promise<ApiUser> {
+    const response = await createHttpClient(apiUrl).post('/auth/refresh', { refreshToken });
+    return new ApiUser(apiUrl, response.data);
+  }
+
   async uploadArtwork(fileName: string, purpose = 'work'): Promise<string> {
     const form = new FormData();
     form.append('purpose', purpose);
