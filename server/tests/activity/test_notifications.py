@@ -114,6 +114,16 @@ async def test_mark_all_read_leaves_later_notification_unread(buyer_client, noti
     assert [item["isRead"] for item in await list_notifications(buyer_client)] == [False, True]
 
 
+async def test_mark_all_read_leaves_uncommitted_notification_unread(buyer_client, database, buyer):
+    async with database.begin_transaction() as session:
+        create_notification(session, buyer.id, NotificationType.OUTBID)
+        await session.flush()
+
+        await buyer_client.post("/notifications/read")
+
+    assert [item["isRead"] for item in await list_notifications(buyer_client)] == [False]
+
+
 async def test_mark_all_read_by_other_user_leaves_notification_unread(
     buyer_client, seller_client, notify_buyer
 ):

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from geolda.clock import get_current_time
@@ -53,6 +54,9 @@ async def mark_notification_read(
 
 
 async def mark_all_notifications_read(session: AsyncSession, user_id: UUID) -> None:
+    """Store the newest created_at: the current time would cover an uncommitted notification."""
     user = await lock_row(session, User, user_id)
-    user.notifications_read_at = get_current_time()
+    user.notifications_read_at = await session.scalar(
+        select(func.max(Notification.created_at)).where(Notification.user_id == user_id)
+    )
     publish_to_user(session, user_id, BadgeUpdateEvent())
