@@ -9,7 +9,9 @@ from geolda.settings import DatabaseSettings
 
 
 def apply_migrations(connection: Connection) -> None:
-    context.configure(connection=connection, target_metadata=load_metadata())
+    context.configure(
+        connection=connection, target_metadata=load_metadata(), transaction_per_migration=True
+    )
     with context.begin_transaction():
         context.run_migrations()
 

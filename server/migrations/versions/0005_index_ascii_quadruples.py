@@ -8,7 +8,7 @@ down_revision = "0004"
 
 def upgrade() -> None:
     # Returns a text's characters and character pairs, which index substring search in any script,
-    # and its ASCII triples and quadruples, because fewer Latin letters occur in too many texts.
+    # and its ASCII triples and quadruples, because shorter ASCII sequences match too many rows.
     # It is not PARALLEL SAFE, because starting workers costs more than a search does.
     # It is not LANGUAGE sql, because the planner would parse its body for every statement.
     op.execute("""

@@ -15,7 +15,7 @@ from geolda.errors import ApiError
 from geolda.listings.color_backfill import recompute_work_colors
 from geolda.log_config import LOG_CONFIG
 from geolda.models import load_metadata
-from geolda.schemas import normalize_line
+from geolda.schemas import normalize_identifier
 from geolda.server_options import UVICORN_OPTIONS
 from geolda.settings import DatabaseSettings, Settings, SmtpSettings
 from geolda.users.service import grant_moderator_role
@@ -74,7 +74,7 @@ async def open_database() -> AsyncIterator[Database]:
 
 async def grant_moderator(email: str) -> None:
     async with open_database() as database, database.begin_transaction() as session:
-        await grant_moderator_role(session, normalize_line(email).lower())
+        await grant_moderator_role(session, normalize_identifier(email).lower())
     print(f"Granted role=moderator to email={email}")
 
 

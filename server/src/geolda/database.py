@@ -65,7 +65,10 @@ class Database:
         return self._autocommit_sessions()
 
     async def open_autocommit_connection(self) -> aclosing[AsyncConnection]:
-        """For the busiest reads, where a session would add about 15% to the request."""
+        """For the busiest reads, where a session would add about 15% to the request.
+
+        `aclosing` avoids the task that the connection's own context manager starts on exit.
+        """
         return aclosing(await self.autocommit_engine.connect())
 
     async def close_connections(self) -> None:

@@ -29,7 +29,7 @@ ENUM_OPTIONS: dict[str, Any] = {
 
 
 class LookupEnum(Enum):
-    """Decodes a value with one dict lookup. Enum's two Python calls took 10% of GET /works."""
+    """For the enums on every row of GET /works: one dict lookup instead of two Python calls."""
 
     def result_processor(self, dialect: Dialect, coltype: object) -> Callable[[Any], Any]:
         assert self.enum_class is not None

@@ -37,7 +37,8 @@ IS_ACTIVE = text("status = 'active'")
 
 def build_sort_index(column_name: str) -> Index:
     """The trailing filter columns let a scan reject a work without reading its table row."""
-    filter_column_names = ["category", "region", "sale_type", "current_price", "longer_side_cm"]
+    size_column_names = ["longer_side_cm", "width_cm", "height_cm"]
+    filter_column_names = ["category", "region", "sale_type", "current_price", *size_column_names]
     return Index(
         f"ix_works_sort_{column_name}",
         column_name,

@@ -42,7 +42,10 @@ AnySelect = Select[*tuple[Any, ...]]
 
 
 def materialize_rows(statement: AnySelect, name: str) -> CTE:
-    """PostgreSQL plans such a CTE alone, keeps its order and computes only the rows read."""
+    """PostgreSQL plans such a CTE alone and computes only the rows that are read.
+
+    Readers rely on the executor returning the rows in order: ORDER BY would compute them all.
+    """
     return statement.cte(name).prefix_with("MATERIALIZED")
 
 
@@ -66,22 +69,23 @@ def select_scan_size(scan: CTE) -> ColumnElement[int]:
     return select(scan_size).scalar_subquery()
 
 
-def select_text_matches(select_works: AnySelect) -> Subquery:
-    """Return the first matches of `select_works`, which selects `sort_value` and `id` in order."""
+def select_text_matches(ordered_works: AnySelect) -> Subquery:
+    """Return the first matches of `ordered_works`, which selects `sort_value` and `id` in order."""
     is_match = build_pattern_condition(Work.search_text)
-    select_candidates = select_works.add_columns(Work.seller_id, is_match.label("is_match"))
+    candidates = ordered_works.add_columns(Work.seller_id, is_match.label("is_match"))
 
     # With a constant limit, the planner would sort a smaller result instead of reading it in order.
     scan_limit = select(literal(MAXIMUM_SCAN_SIZE)).scalar_subquery()
-    scan = materialize_rows(select_candidates.limit(scan_limit), "scan")
+    scan = materialize_rows(candidates.limit(scan_limit), "scan")
     scan_size = select_scan_size(scan)
     scanned_works = select(scan).limit(scan_size).subquery()
     scan_matches = materialize_rows(select_first_matches(scanned_works), "scan_matches")
 
     has_tokens = build_token_condition(Work.search_text)
-    index_matches = materialize_rows(select_candidates.where(is_match, has_tokens), "index_matches")
-    select_index_matches = select_first_matches(index_matches).where(
+    index_matches = materialize_rows(candidates.where(is_match, has_tokens), "index_matches")
+    fallback_matches = select_first_matches(index_matches).where(
         ~has_minimum_rows(select(scan_matches), FULL_PAGE_ROW_COUNT),
         has_minimum_rows(select(scan), scan_size),
     )
-    return union(select(scan_matches), select_index_matches).subquery()
+    # UNION removes the matches that both methods found.
+    return union(select(scan_matches), fallback_matches).subquery()
