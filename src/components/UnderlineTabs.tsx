@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { type LayoutChangeEvent, ScrollView } from 'react-native';
 
 import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
@@ -21,8 +21,15 @@ export function UnderlineTabs<Value extends string>({
 }: UnderlineTabsProps<Value>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function scrollToTab({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, layout.x - spacing.xxl), animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       role="tablist"
       horizontal
       showsHorizontalScrollIndicator={false}
@@ -40,6 +47,7 @@ export function UnderlineTabs<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             aria-label={badgeCount > 0 ? t('common.labelWithBadge', { label, badgeCount }) : label}
+            onLayout={isSelected ? scrollToTab : undefined}
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >

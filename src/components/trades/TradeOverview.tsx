@@ -36,7 +36,7 @@ export function TradeOverview({
         <AppText weight="semiBold" numberOfLines={3}>
           {subject.title}
         </AppText>
-        <AppText weight="bold" color="price" style={styles.amount}>
+        <AppText variant="title" color="price" style={styles.amount}>
           {formatPrice(subject.amount)}
         </AppText>
       </View>
