@@ -12,6 +12,7 @@ from sqlalchemy.exc import DBAPIError
 
 from geolda.database import Database
 from geolda.errors import ApiError
+from geolda.guardian_consent import service as consent_service
 from geolda.listings.color_backfill import recompute_work_colors
 from geolda.log_config import LOG_CONFIG
 from geolda.models import load_metadata
@@ -72,10 +73,20 @@ async def open_database() -> AsyncIterator[Database]:
         await database.close_connections()
 
 
+def parse_email(text: str) -> str:
+    return normalize_identifier(text).lower()
+
+
 async def grant_moderator(email: str) -> None:
     async with open_database() as database, database.begin_transaction() as session:
-        await grant_moderator_role(session, normalize_identifier(email).lower())
+        await grant_moderator_role(session, email)
     print(f"Granted role=moderator to email={email}")
+
+
+async def remove_guardian(minor_email: str, guardian_email: str) -> None:
+    async with open_database() as database, database.begin_transaction() as session:
+        await consent_service.remove_guardian(session, minor_email, guardian_email)
+    print(f"Removed guardian_email={guardian_email} from email={minor_email}")
 
 
 async def recompute_colors() -> None:
@@ -94,7 +105,13 @@ def create_parser() -> argparse.ArgumentParser:
     serve_parser.add_argument("--workers", type=int, default=1, help="default: %(default)s")
 
     grant_parser = commands.add_parser("grant-moderator", help="give an account the moderator role")
-    grant_parser.add_argument("email", metavar="EMAIL", help="the email of an existing account")
+    grant_parser.add_argument(
+        "email", metavar="EMAIL", type=parse_email, help="the email of an existing account"
+    )
+
+    remove_parser = commands.add_parser("remove-guardian", help="disable a mistyped guardian email")
+    remove_parser.add_argument("minor_email", metavar="CHILD_EMAIL", type=parse_email)
+    remove_parser.add_argument("guardian_email", metavar="GUARDIAN_EMAIL", type=parse_email)
 
     commands.add_parser("recompute-colors", help="recompute every work's colors from its cover")
     return parser
@@ -105,6 +122,8 @@ def main(command_line: Sequence[str] | None = None) -> None:
     arguments = parser.parse_args(command_line)
     if arguments.command == "grant-moderator":
         asyncio.run(grant_moderator(arguments.email))
+    elif arguments.command == "remove-guardian":
+        asyncio.run(remove_guardian(arguments.minor_email, arguments.guardian_email))
     elif arguments.command == "recompute-colors":
         asyncio.run(recompute_colors())
     elif arguments.workers < 1:

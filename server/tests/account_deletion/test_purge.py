@@ -15,6 +15,7 @@ from geolda.media.storage import write_media_files
 from geolda.models import load_metadata
 from geolda.models.block import Block
 from geolda.models.commission import CommissionState
+from geolda.models.guardian import Guardian
 from geolda.models.media import MediaPurpose
 from geolda.models.outgoing_email import OutgoingEmail
 from geolda.models.rating import Rating
@@ -36,7 +37,7 @@ def create_seller_image(create_media, settings, seller):
 
 
 @pytest.fixture
-async def fill_profile(seller, seller_client, update_row, create_seller_image):
+async def fill_profile(seller, seller_client, insert_row, update_row, create_seller_image):
     await update_row(
         seller,
         email=EMAIL,
@@ -48,6 +49,7 @@ async def fill_profile(seller, seller_client, update_row, create_seller_image):
         guardian_consent=True,
         guardian_email=f"guardian.{EMAIL}",
     )
+    await insert_row(Guardian(minor_id=seller.id, email=f"guardian.{EMAIL}"))
     body = {"token": f"ExponentPushToken[{MARKER}]"}
     (await seller_client.put("/me/push-token", json=body)).raise_for_status()
 
@@ -157,7 +159,16 @@ async def test_job_before_7_days_keeps_text_and_files(
 ):
     await run_purge_job(PURGE_DELAY - timedelta(minutes=1))
 
-    expected = {"users", "works", "transactions", "commissions", "ratings", "messages", "reports"}
+    expected = {
+        "users",
+        "guardians",
+        "works",
+        "transactions",
+        "commissions",
+        "ratings",
+        "messages",
+        "reports",
+    }
     assert await find_tables_containing(MARKER) == expected
     assert count_seller_files() == 3
 

@@ -8,9 +8,11 @@ from alembic import command
 from sqlalchemy import select, text
 
 from dev.databases import create_alembic_config, create_scratch_database
+from geolda.account_closure.link_tokens import create_link_token
 from geolda.activity.queries import list_notifications
 from geolda.artists.queries import search_artists
 from geolda.database import Database
+from geolda.guardian_consent.links import LINK_TOKEN_AUDIENCE, find_guardian_link
 from geolda.models.work import IS_ACTIVE, Work
 from geolda.users.queries import find_user_by_email
 from geolda.works.text_search import build_text_parameters, build_token_condition
@@ -22,11 +24,13 @@ INSERT_RELEASED_ROWS = text("""
         INSERT INTO users (
             id, email, display_name, bio, language, is_artist, role, status,
             disabled_push_categories, created_at, guardian_consent, follower_count,
-            recent_sale_count, rating_sum, rating_count, region
+            recent_sale_count, rating_sum, rating_count, region, birth_year, guardian_email,
+            consent_withdrawn_at
         )
         VALUES (
             :user_id, :email, 'Morning Studio', '', 'ko', true, 'member', 'active',
-            '{}', now(), false, 0, 0, 0, 0, 'seoul'
+            '{}', now(), false, 0, 0, 0, 0, 'seoul', extract(year FROM now()) - 12,
+            'guardian@example.com', now()
         )
     ), work AS (
         INSERT INTO works (
@@ -94,3 +98,11 @@ async def test_full_width_email_is_found_by_normalized_address(upgraded_session)
     user = await find_user_by_email(upgraded_session, "artist@example.com")
 
     assert user.id == USER_ID
+
+
+async def test_link_without_email_finds_guardian_who_withdrew(upgraded_session, settings):
+    token = create_link_token(settings, LINK_TOKEN_AUDIENCE, USER_ID, lifetime=None)
+
+    link = await find_guardian_link(upgraded_session, settings, token)
+
+    assert (link.guardian.email, link.guardian.has_withdrawn) == ("guardian@example.com", True)

@@ -12,6 +12,7 @@ from geolda.models.block import Block
 from geolda.models.commission import Commission
 from geolda.models.conversation import Conversation
 from geolda.models.follow import Follow
+from geolda.models.guardian import Guardian
 from geolda.models.media import Media
 from geolda.models.message import Message
 from geolda.models.notification import Notification
@@ -32,6 +33,7 @@ OWNERSHIP_COLUMNS = [
     Block.blocked_id,
     Follow.follower_id,
     Follow.artist_id,
+    Guardian.minor_id,
     Notification.user_id,
     Notification.actor_id,
     PasswordResetCode.user_id,

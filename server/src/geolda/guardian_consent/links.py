@@ -3,9 +3,11 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from geolda.account_closure.link_tokens import create_link_token, decode_link_token
+from geolda.models.guardian import Guardian
 from geolda.models.user import User, UserStatus
 from geolda.settings import Settings
 from geolda.users.rules import needs_guardian_consent
@@ -16,12 +18,7 @@ LINK_TOKEN_AUDIENCE = "guardianConsent"
 @dataclass(frozen=True)
 class GuardianLink:
     minor: User
-    # None for a token without an email claim, which was only ever sent to a minor's first guardian.
-    recipient: str | None
-
-    def can_restore_consent(self) -> bool:
-        """While consent is withdrawn, `guardian_email` is the recipient who withdrew it."""
-        return self.recipient in (None, self.minor.guardian_email)
+    guardian: Guardian
 
 
 def build_guardian_url(settings: Settings, minor_id: UUID, recipient: str) -> str:
@@ -35,7 +32,7 @@ def build_guardian_url(settings: Settings, minor_id: UUID, recipient: str) -> st
 async def find_guardian_link(
     session: AsyncSession, settings: Settings, token: str
 ) -> GuardianLink | None:
-    """Return None if `token` is invalid, or its user is deleted or no longer needs consent."""
+    """Return None if `token` is invalid, its minor or guardian is gone, or no consent is needed."""
     claims = decode_link_token(settings, LINK_TOKEN_AUDIENCE, token)
     if claims is None:
         return None
@@ -44,4 +41,9 @@ async def find_guardian_link(
         return None
     if not needs_guardian_consent(user.birth_year):
         return None
-    return GuardianLink(user, claims.get("email"))
+    email = claims.get("email")
+    is_recipient = Guardian.email == email if email else Guardian.has_link_without_email
+    guardian = await session.scalar(
+        select(Guardian).filter_by(minor_id=user.id).where(is_recipient)
+    )
+    return None if guardian is None else GuardianLink(user, guardian)

@@ -19,11 +19,11 @@ def render_consent_page(
 ) -> HTMLResponse:
     if link is None:
         return renderer.render_page("guardian_consent/invalid_link.html", HTTPStatus.NOT_FOUND)
-    page_name = "granted" if link.minor.guardian_consent else "withdrawn"
+    page_name = "withdrawn" if link.guardian.has_withdrawn else "granted"
     return renderer.render_page(
         f"guardian_consent/{page_name}.html",
         display_name=link.minor.display_name,
-        can_restore=link.can_restore_consent(),
+        has_consent=link.minor.guardian_consent,
         token=token,
     )
 
@@ -45,7 +45,7 @@ async def withdraw_consent(
 ) -> HTMLResponse:
     link = await find_guardian_link(session, settings, token)
     if link is not None:
-        await service.withdraw_consent(session, link)
+        await service.set_withdrawal(session, link, has_withdrawn=True)
     return render_consent_page(renderer, link, token)
 
 
@@ -58,5 +58,5 @@ async def restore_consent(
 ) -> HTMLResponse:
     link = await find_guardian_link(session, settings, token)
     if link is not None:
-        await service.restore_consent(session, link)
+        await service.set_withdrawal(session, link, has_withdrawn=False)
     return render_consent_page(renderer, link, token)

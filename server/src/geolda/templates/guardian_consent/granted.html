@@ -1,9 +1,15 @@
 {% extends "account_pages/layout.html" %}
-{% block title %}{{ translate("Your consent is in effect", "보호자 동의가 적용 중입니다") }}{% endblock %}
+{% block title %}{{
+  translate("Your consent is in effect", "보호자 동의가 적용 중입니다") if has_consent
+  else translate("Another guardian withdrew consent", "다른 보호자가 동의를 철회했습니다")
+}}{% endblock %}
 {% block body %}
 <p class="status"><strong>{{ display_name }}</strong><br />{{ translate(
   "This child can sell and buy artworks, bid in auctions and exchange messages on Geolda.",
   "이 어린이는 걸다에서 작품을 사고팔고, 경매에 참여하고, 메시지를 주고받을 수 있습니다."
+) if has_consent else translate(
+  "Consent was withdrawn from another address that the child gave us, so the child can only look at artworks until it is given again there. If that address was a mistake, write to us.",
+  "어린이가 알려 준 다른 주소에서 동의를 철회해, 그 주소에서 다시 동의할 때까지 작품을 둘러보기만 할 수 있습니다. 잘못 입력한 주소라면 문의해 주세요."
 ) }}</p>
 <section class="card">
   <h2>{{ translate("If you withdraw your consent", "동의를 철회하면") }}</h2>

@@ -5,7 +5,6 @@
   "This child can only look at artworks on Geolda.",
   "이 어린이는 걸다에서 작품을 둘러보기만 할 수 있습니다."
 ) }}</p>
-{% if can_restore %}
 <section class="card">
   <h2>{{ translate("If you give consent again", "다시 동의하면") }}</h2>
   <ul>
@@ -20,10 +19,4 @@
   </ul>
 </section>
 {{ render_token_form("/guardian-consent/restore", translate("Give consent again", "다시 동의"), is_destructive=false) }}
-{% else %}
-<p class="card">{{ translate(
-  "Consent was withdrawn from another email address that the child gave us, and only the link sent there can give it again. If that happens, you can withdraw it on this page.",
-  "어린이가 알려 준 다른 이메일 주소에서 동의를 철회했으며, 그 주소로 보낸 링크에서만 다시 동의할 수 있습니다. 다시 동의가 적용되면 보호자님도 이 페이지에서 철회하실 수 있습니다."
-) }}</p>
-{% endif %}
 {% endblock %}
