@@ -2,9 +2,11 @@ import asyncio
 import unicodedata
 
 import pytest
+from sqlalchemy import select
 
 from geolda.clock import get_korean_date
 from geolda.models.media import MediaPurpose
+from geolda.models.work import Work, WorkStatus
 
 
 @pytest.fixture
@@ -34,6 +36,18 @@ async def test_repeated_client_id_updates_draft(post_draft, seller_client):
 
     [draft] = (await seller_client.get("/me/listings?group=draft")).json()["items"]
     assert draft["title"] == "Sunrise"
+
+
+async def test_repeated_client_id_leaves_published_work_unchanged(
+    post_draft, fetch_rows, update_row
+):
+    await post_draft(clientId="draft-1", title="Sunset")
+    [work] = await fetch_rows(select(Work))
+    await update_row(work, status=WorkStatus.ACTIVE)
+
+    response = await post_draft(clientId="draft-1", title="Sunrise")
+
+    assert response.json()["title"] == "Sunset"
 
 
 async def test_client_id_of_other_user_creates_separate_draft(post_draft, unrelated_client):

@@ -55,3 +55,13 @@ async def test_repeated_client_id_creates_one_draft(seller_client, create_work):
     response = await seller_client.post(path, json=body)
 
     assert response.json()["id"] == first_response.json()["id"]
+
+
+async def test_client_id_of_other_work_creates_separate_draft(seller_client, create_work):
+    draft_ids = set()
+    for _ in range(2):
+        work = await create_work(status=WorkStatus.WITHDRAWN)
+        response = await seller_client.post(f"/works/{work.id}/relist", json={"clientId": "same"})
+        draft_ids.add(response.json()["id"])
+
+    assert len(draft_ids) == 2

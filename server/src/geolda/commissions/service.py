@@ -69,7 +69,9 @@ async def lock_sent_commission(
 async def create_commission(
     session: AsyncSession, settings: Settings, buyer_id: UUID, commission_input: CommissionInput
 ) -> CommissionDetail:
-    commission_id = await reserve_row_id(session, buyer_id, commission_input.client_id)
+    commission_id = await reserve_row_id(
+        session, buyer_id, "commission", commission_input.client_id
+    )
     if await session.get(Commission, commission_id) is not None:
         return await get_commission_detail(session, settings, buyer_id, commission_id)
 

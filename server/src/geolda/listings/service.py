@@ -56,10 +56,12 @@ async def save_work(session: AsyncSession, work: Work) -> WorkDetail:
 
 
 async def create_draft(session: AsyncSession, seller_id: UUID, fields: WorkCreate) -> WorkDetail:
-    work_id = await reserve_row_id(session, seller_id, fields.client_id)
+    work_id = await reserve_row_id(session, seller_id, "work", fields.client_id)
     values = fields.model_dump(by_alias=False, exclude={"client_id"})
     if await session.get(Work, work_id) is not None:
-        return await update_work(session, seller_id, work_id, WorkUpdate(**values))
+        if (await lock_own_work(session, seller_id, work_id)).status is WorkStatus.DRAFT:
+            return await update_work(session, seller_id, work_id, WorkUpdate(**values))
+        return await get_work_detail(session, work_id, seller_id)
     work = Work(id=work_id, seller_id=seller_id, **values)
     await attach_images(session, work)
     return await save_work(session, work)
@@ -133,7 +135,7 @@ async def withdraw_work(session: AsyncSession, seller_id: UUID, work_id: UUID) -
 async def relist_work(
     session: AsyncSession, seller_id: UUID, work_id: UUID, client_id: str | None
 ) -> WorkDetail:
-    draft_id = await reserve_row_id(session, seller_id, client_id)
+    draft_id = await reserve_row_id(session, seller_id, f"relist:{work_id}", client_id)
     if await session.get(Work, draft_id) is not None:
         return await get_work_detail(session, draft_id, seller_id)
 
