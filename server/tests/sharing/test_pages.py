@@ -71,7 +71,7 @@ async def test_korean_or_missing_language_returns_korean_page(
     page = await fetch_page(f"works/{(await create_work()).id}", accept_language)
 
     assert page.metadata["og:description"] == "50,000원 · Sea Studio"
-    assert "Geolda에서 열기" in page.html
+    assert "걸다에서 열기" in page.html
 
 
 @pytest.mark.parametrize(

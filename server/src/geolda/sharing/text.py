@@ -25,8 +25,8 @@ TEXT_BY_LANGUAGE = {
     Language.KOREAN: {
         "locale": "ko_KR",
         "tagline": "세상에 하나뿐인 작품을 사고, 팔고, 의뢰하세요.",
-        "open_app": "Geolda에서 열기",
-        "app_hint": "휴대폰에 설치된 Geolda 앱이 열려요.",
+        "open_app": "걸다에서 열기",
+        "app_hint": "휴대폰에 설치된 걸다 앱이 열려요.",
         "starting_price": "시작가",
         "highest_offer": "최고 입찰가",
         "auction_end": "{0.month}월 {0.day}일 {0:%H:%M} 경매 마감",
@@ -41,6 +41,6 @@ TEXT_BY_LANGUAGE = {
         "latest_works": "최근 작품",
         "not_found_title": "볼 수 없는 내용이에요",
         "not_found_message": "삭제되었거나 숨겨졌거나, 링크가 잘렸을 수 있어요.",
-        "explore_works": "Geolda에서 작품 둘러보기",
+        "explore_works": "걸다에서 작품 둘러보기",
     },
 }
