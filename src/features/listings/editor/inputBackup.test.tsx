@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { fillFields } from '../../../../dev/testing/forms';
-import { openStep, serveEditorRoutes } from '../../../../dev/testing/listings';
+import { createOwnWork, openStep, serveEditorRoutes } from '../../../../dev/testing/listings';
 import { pressButton } from '../../../../dev/testing/pressButton';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
@@ -40,6 +40,25 @@ test.each(['editor', 'editor/work-1'])('%s restores its input after a restart', 
   await restartInEditor(path);
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Sunset');
+});
+
+test('a restore shows a message', async () => {
+  await typeTitleAndEnterBackground();
+
+  await restartInEditor();
+
+  expect(screen.getByText('We kept what you typed. Check your photos.')).toBeOnTheScreen();
+});
+
+test('a restore keeps the server’s newer value of an unedited field', async () => {
+  serveEditorRoutes(createOwnWork({ price: 50_000 }));
+  await typeTitleAndEnterBackground('editor/work-1');
+  serveEditorRoutes(createOwnWork({ price: 90_000 }));
+
+  await restartInEditor('editor/work-1');
+
+  await openStep('Price');
+  expect(screen.getByDisplayValue('90,000')).toBeOnTheScreen();
 });
 
 test('closing with restored input asks for confirmation', async () => {

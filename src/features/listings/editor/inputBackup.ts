@@ -7,11 +7,11 @@ import { t } from 'i18next';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
-import type { ListingForm, ListingValues } from './listingForm';
+import type { ListingFieldName, ListingForm, ListingValues } from './listingForm';
 import { getListingBackupKey } from '../../../constants/storageKeys';
 import { useSnackbar } from '../../../context/SnackbarContext';
 
-/** Partial, because an earlier app version may have stored fewer fields. */
+/** Only the changed fields, so that a restore keeps the server's newer values of the others. */
 export type InputBackup = Partial<ListingValues>;
 
 export function deleteInputBackup(workId: string | undefined): Promise<void> {
@@ -22,6 +22,14 @@ export async function consumeInputBackup(workId: string | undefined): Promise<In
   const json = await AsyncStorage.getItem(getListingBackupKey(workId));
   await deleteInputBackup(workId);
   return json === null ? null : JSON.parse(json);
+}
+
+function getChangedValues(form: ListingForm): InputBackup {
+  const { defaultValues } = form.formState;
+  const changedEntries = Object.entries(form.getValues()).filter(
+    ([name, value]) => value !== defaultValues?.[name as ListingFieldName],
+  );
+  return Object.fromEntries(changedEntries);
 }
 
 /** Restores `backup` into `form`, and stores a new one whenever the app leaves the foreground. */
@@ -43,7 +51,10 @@ export function useInputBackup(
     if (appState === 'active') {
       void deleteInputBackup(workId);
     } else if (form.formState.isDirty) {
-      void AsyncStorage.setItem(getListingBackupKey(workId), JSON.stringify(form.getValues()));
+      void AsyncStorage.setItem(
+        getListingBackupKey(workId),
+        JSON.stringify(getChangedValues(form)),
+      );
     }
   });
 
