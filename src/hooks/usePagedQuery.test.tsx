@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createArtist, serveArtist } from '../../dev/testing/artistFixtures';
+import { createAuction } from '../../dev/testing/auctionFixtures';
 import { fakeServer } from '../../dev/testing/fakeServer';
 import { createPage, createWork } from '../../dev/testing/fixtures';
 import { pressButton } from '../../dev/testing/pressButton';
@@ -23,6 +24,32 @@ async function loadSecondPage() {
   await renderApp('popular-artists');
   fireEvent(await screen.findByText('Ink Room'), 'endReached');
   await screen.findByText('Sea Studio');
+}
+
+/** Serves one page of paintings and two pages of all works. */
+function serveWorks(firstTitle: string) {
+  fakeServer.setRoute('GET /works', ({ query }) => {
+    if (query.category) {
+      return createPage([createWork({ title: `${firstTitle} in Oil` })]);
+    }
+    return query.cursor
+      ? createPage([createWork({ id: 'work-2', title: 'Moon Jar' })])
+      : createPage([createWork({ title: firstTitle })], 'page-2');
+  });
+}
+
+/** Serves Sunset at `currentPrice` on the first page and Moon Jar on the second. */
+function serveMyOffers(currentPrice: number) {
+  const offer = { ...createAuction(), bidStatus: 'outbid', offerAmount: 110_000 };
+  fakeServer.setRoute('GET /me/offers', ({ query }) =>
+    query.cursor
+      ? createPage([{ ...offer, id: 'work-2', title: 'Moon Jar' }])
+      : createPage([{ ...offer, title: 'Sunset', currentPrice }], 'page-2'),
+  );
+}
+
+async function selectCategory(name: string) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
 function expireCache() {
@@ -64,6 +91,37 @@ test('returning to a stale list with two pages sends no request', async () => {
 
   await screen.findByText('Ink Room');
   expect(fakeServer.getRequests(RANKING_ROUTE)).toHaveLength(requestCount);
+});
+
+test('returning to a list with two pages and a staleTime of 0 refetches it', async () => {
+  serveMyOffers(130_000);
+  fakeServer.setRoute('GET /works/work-2', () => createAuction({ id: 'work-2' }));
+  await renderApp('my-offers');
+  fireEvent(await screen.findByText('Sunset'), 'endReached');
+  await userEvent.press(await screen.findByText('Moon Jar'));
+  serveMyOffers(900_000);
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('₩900,000')).toBeOnTheScreen();
+});
+
+test('the second page of another query key does not prevent a refetch', async () => {
+  serveWorks('Sunset');
+  fakeServer.setRoute('GET /works/work-1', () => createWork());
+  await renderApp('explore?category=painting');
+  await screen.findByText('Sunset in Oil');
+  await selectCategory('All');
+  fireEvent(await screen.findByText('Sunset'), 'endReached');
+  await screen.findByText('Moon Jar');
+  await selectCategory('Painting');
+  await userEvent.press(await screen.findByText('Sunset in Oil'));
+  serveWorks('Sunrise');
+  expireCache();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Sunrise in Oil')).toBeOnTheScreen();
 });
 
 test('returning after a mutation shows the change on the second page', async () => {

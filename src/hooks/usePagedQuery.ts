@@ -7,7 +7,7 @@ import {
   type UseInfiniteQueryResult,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 export interface Page<Item> {
   items: Item[];
@@ -47,7 +47,8 @@ function discardLaterPages(queryClient: QueryClient, queryKey: QueryKey): void {
 
 /**
  * Loads a keyset-paged list while its screen is focused. A refetch requests every loaded page in
- * sequence, so a return to a list that is past its first page refetches only after an invalidation.
+ * sequence, so a return to a list that is past its first page refetches only after an invalidation
+ * or with `staleTime: 0`.
  */
 export function usePagedQuery<Item extends { id: string }>({
   queryKey,
@@ -56,7 +57,7 @@ export function usePagedQuery<Item extends { id: string }>({
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
-  const isPastFirstPage = useRef(false);
+  const [mountedAt] = useState(Date.now);
   const pagedQueryKey = getPagedQueryKey(queryKey);
 
   // Not on a change of `queryKey`: another screen may be scrolled into the previous key's pages.
@@ -66,15 +67,18 @@ export function usePagedQuery<Item extends { id: string }>({
   return useInfiniteQuery({
     ...options,
     queryKey: pagedQueryKey,
-    queryFn: async ({ pageParam, signal }) => {
-      isPastFirstPage.current = pageParam !== null;
-      return (await fetchPage(pageParam ?? undefined, signal)).data;
-    },
+    queryFn: async ({ pageParam, signal }) =>
+      (await fetchPage(pageParam ?? undefined, signal)).data,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,
     subscribed: isFocused,
-    refetchOnMount: ({ state }) => state.isInvalidated || !isPastFirstPage.current,
+    refetchOnMount({ state }) {
+      const pageCount = state.data?.pages.length ?? 0;
+      // Pages cached before `mountedAt` are from an earlier visit and can be of any age.
+      const isPastFirstPage = pageCount > 1 && state.dataUpdatedAt >= mountedAt;
+      return !isPastFirstPage || state.isInvalidated || options.staleTime === 0;
+    },
   });
 }
 
