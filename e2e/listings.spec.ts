@@ -69,13 +69,22 @@ test('a retry after a lost response leaves one draft, with the latest title', as
   await expect(page.getByRole('link')).toHaveText([/Sunrise/]);
 });
 
-test('a new request appears on a work found by its title', async ({ openApp, signUp }) => {
-  const [seller, buyer] = await Promise.all([signUp('Sea Studio'), signUp('Blue Door')]);
-  const work = await seller.publishWork({ title: '달항아리' });
+test('My listings finds a work by a part of its title', async ({ openApp, signUp }) => {
+  const seller = await signUp('Sea Studio');
+  await seller.publishWork({ title: '달항아리' });
   await seller.publishWork();
   const page = await openApp('my-listings', seller);
+
   await page.getByRole('searchbox').fill('항아리');
+
   await expect(page.getByRole('link')).toHaveText([/달항아리/]);
+});
+
+test('a new request appears while My listings is open', async ({ openApp, signUp }) => {
+  const [seller, buyer] = await Promise.all([signUp('Sea Studio'), signUp('Blue Door')]);
+  const work = await seller.publishWork();
+  const page = await openApp('my-listings', seller);
+  await expect(page.getByText(work.title)).toBeVisible();
 
   await buyer.http.post('/transactions', { workId: work.id, expectedPrice: work.price });
 
