@@ -72,6 +72,15 @@ test('search text is sent as the query of the open tab', async () => {
   expect(query).toEqual({ group: 'sold', query: 'moon' });
 });
 
+test('a search hides the counts on the tabs', async () => {
+  await renderApp('my-listings');
+  await screen.findByRole('tab', { name: 'Draft 1' });
+
+  await userEvent.paste(screen.getByRole('searchbox'), 'moon');
+
+  expect(await screen.findByRole('tab', { name: 'Draft' })).toBeOnTheScreen();
+});
+
 test('Show all clears a search without matches', async () => {
   await renderApp('my-listings?tab=sold');
   await userEvent.paste(await screen.findByRole('searchbox'), 'moon');

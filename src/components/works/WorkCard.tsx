@@ -18,6 +18,8 @@ import { Touchable } from '../Touchable';
 
 const MINIMUM_FRAME_RATIO = 0.55;
 const MAXIMUM_FRAME_RATIO = 2;
+// Leaves room for the tag above a thin image at 320 dp.
+const PANORAMA_FRAME_RATIO = 4 / 3;
 // From this many characters on, a full-size price does not fit beside the heart at 320 dp.
 const LONG_PRICE_LENGTH = 11;
 
@@ -27,6 +29,12 @@ export interface WorkCardProps {
   subtitle?: 'artist' | 'medium';
   /** Fits the work inside a square frame, which gives a row of cards one height. */
   isSquare?: boolean;
+}
+
+function getFrameRatio(aspectRatio: number): number {
+  return aspectRatio > MAXIMUM_FRAME_RATIO
+    ? PANORAMA_FRAME_RATIO
+    : Math.max(aspectRatio, MINIMUM_FRAME_RATIO);
 }
 
 /** Never crops the work: one that does not fit its frame is matted. */
@@ -41,9 +49,7 @@ export const WorkCard = memo(function WorkCard({
   const isOwnWork = useSessionState().userId === work.sellerId;
 
   const aspectRatio = work.cover ? work.cover.width / work.cover.height : 1;
-  const frameRatio = isSquare
-    ? 1
-    : Math.min(Math.max(aspectRatio, MINIMUM_FRAME_RATIO), MAXIMUM_FRAME_RATIO);
+  const frameRatio = isSquare ? 1 : getFrameRatio(aspectRatio);
   const price = work.currentPrice === null ? '' : formatPrice(work.currentPrice);
   const offerCount =
     work.saleType === 'auction' && t('common.offerCount', { count: work.bidCount });

@@ -60,6 +60,15 @@ describe('the amount field', () => {
     expect(screen.getByLabelText('Your offer')).toHaveDisplayValue(text);
   });
 
+  test('states the minimum once after an amount below it', async () => {
+    await renderAuction();
+    typeAmount('122000');
+
+    await pressButton('Offer');
+
+    expect(screen.getAllByText(/₩125,000/)).toHaveLength(1);
+  });
+
   test.each([
     ['122000', 'The minimum offer is ₩125,000.'],
     ['', 'The minimum offer is ₩125,000.'],

@@ -33,6 +33,8 @@ function OpenAuctionBar({ work }: { work: OpenAuction }): ReactElement {
   const { field, confirmation, submitAmount } = useOfferForm(work);
   const disabledReason = useDisabledReason(work);
   const minimumText = t('auctions.offer.minimum', { price: formatPrice(work.minimumAmount) });
+  // The field's error replaces `minimumText`, because it states the violated limit itself.
+  const hint = field.error ? undefined : minimumText;
   const startOffer = (): void => requireAccount({ action: 'offer' }, submitAmount);
 
   return (
@@ -45,7 +47,7 @@ function OpenAuctionBar({ work }: { work: OpenAuction }): ReactElement {
           </View>
         ) : (
           <AppText variant="secondary" color="onSurfaceVariant">
-            {disabledReason ?? minimumText}
+            {disabledReason ?? hint}
           </AppText>
         )}
       </ButtonRow>

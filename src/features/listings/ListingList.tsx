@@ -56,7 +56,9 @@ export function ListingList({ group, onGroupChange }: ListingListProps): ReactEl
 
   const tabs = zListingGroup.options.map((value) => {
     const name = t(`workStatuses.${value}`);
-    return { value, label: counts?.[value] ? `${name} ${formatNumber(counts[value])}` : name };
+    // `counts` is not filtered by the search.
+    const count = search.query ? undefined : counts?.[value];
+    return { value, label: count ? `${name} ${formatNumber(count)}` : name };
   });
   const noListingsState: StateViewProps = {
     icon: EMPTY_ICON_BY_GROUP[group],

@@ -62,7 +62,13 @@ export const auctions: Translation<typeof english> = {
   },
   myOffers: {
     title: '내 입찰',
-    filters: { all: '전체', leading: '최고 입찰', outbid: '추월됨', won: '낙찰', lost: '미낙찰' },
+    filters: {
+      all: '전체',
+      leading: '최고 입찰',
+      outbid: '더 높은 입찰 있음',
+      won: '낙찰',
+      lost: '미낙찰',
+    },
     ownOffer: '내 입찰가 {{price}}',
     emptyTitle: '아직 입찰한 경매가 없어요',
     emptyMessage: '입찰한 경매가 여기에 모여요.',
