@@ -27,6 +27,11 @@ async function expectFocusedHeading(name: string) {
   await waitFor(() => expect(isFocused()).toBe(true));
 }
 
+/** Unlike isHiddenFromAccessibility, ignores `accessibilityViewIsModal`, which Android lacks. */
+function isAriaHidden(element: typeof screen.root | null): boolean {
+  return element !== null && (element.props['aria-hidden'] || isAriaHidden(element.parent));
+}
+
 test('an open sheet hides the screen from screen readers', async () => {
   await openFilterSheet();
 
@@ -51,7 +56,14 @@ test('an open dialog hides the sheet under it from screen readers', async () => 
   await openDialogAboveReportSheet();
 
   const sheet = screen.getByLabelText('Report this work', { includeHiddenElements: true });
-  expect(sheet).toHaveProp('aria-hidden', true);
+  expect(isAriaHidden(sheet)).toBe(true);
+});
+
+test('an open dialog hides the backdrop of the sheet under it from screen readers', async () => {
+  await openDialogAboveReportSheet();
+
+  const backdrops = screen.getAllByTestId('modal-backdrop', { includeHiddenElements: true });
+  expect(backdrops.filter(isAriaHidden).length).toBe(1);
 });
 
 test('opening a dialog moves the focus to its title', async () => {

@@ -80,40 +80,43 @@ export function BottomSheet({
 
   return (
     <Portal>
-      <Modal
-        visible={isOpen}
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={styles.modal}
-      >
-        <NavigationContext value={navigation}>
-          <NavigationRouteContext value={route}>
-            <Animated.View
-              role="dialog"
-              aria-label={title}
-              aria-hidden={isCovered}
-              style={[
-                styles.sheet,
-                { maxHeight, paddingBottom: insets.bottom + spacing.md },
-                slideStyle,
-              ]}
-            >
-              <KeyboardSafeView style={styles.body}>
-                <GestureDetector gesture={dragGesture}>
-                  <View collapsable={false}>{header}</View>
-                </GestureDetector>
-                <SheetScrollView>{children}</SheetScrollView>
-                {footer && <View style={styles.footer}>{footer}</View>}
-              </KeyboardSafeView>
-            </Animated.View>
-          </NavigationRouteContext>
-        </NavigationContext>
-      </Modal>
+      {/* Modal takes no accessibility props, and its backdrop must be hidden with the sheet. */}
+      <View collapsable={false} aria-hidden={isCovered} style={styles.layer}>
+        <Modal
+          visible={isOpen}
+          onDismiss={onClose}
+          overlayAccessibilityLabel={t('common.dismiss')}
+          style={styles.modal}
+        >
+          <NavigationContext value={navigation}>
+            <NavigationRouteContext value={route}>
+              <Animated.View
+                role="dialog"
+                aria-label={title}
+                style={[
+                  styles.sheet,
+                  { maxHeight, paddingBottom: insets.bottom + spacing.md },
+                  slideStyle,
+                ]}
+              >
+                <KeyboardSafeView style={styles.body}>
+                  <GestureDetector gesture={dragGesture}>
+                    <View collapsable={false}>{header}</View>
+                  </GestureDetector>
+                  <SheetScrollView>{children}</SheetScrollView>
+                  {footer && <View style={styles.footer}>{footer}</View>}
+                </KeyboardSafeView>
+              </Animated.View>
+            </NavigationRouteContext>
+          </NavigationContext>
+        </Modal>
+      </View>
     </Portal>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  layer: { flex: 1, pointerEvents: 'box-none' },
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
     borderTopLeftRadius: radii.chip,
