@@ -100,7 +100,13 @@ defineCaptures([
         (key) => localStorage.setItem(key, JSON.stringify({ title: 'Sunset', medium: 'Crayon' })),
         getListingBackupKey(undefined),
       ),
-    interact: openStep('details'),
+    async interact(page, text) {
+      // The message covers the tab, so click() would wait until the message has closed.
+      await page
+        .getByRole('tab', { name: text.listings.editor.steps.details })
+        .dispatchEvent('click');
+      await page.getByText(text.listings.editor.inputRestored).waitFor();
+    },
   },
   { name: 'editor-edit', ...PUBLISHED_LISTING, endpoint: /^\/works\/./ },
   { name: 'editor-details', ...PUBLISHED_LISTING, interact: openStep('details') },

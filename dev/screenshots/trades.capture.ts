@@ -221,7 +221,7 @@ defineCaptures([
     path: getCommissionFormPath,
     async interact(page, text) {
       await pressButton(page, text.commissions.form.submit);
-      await page.getByText(text.commissions.form.deadlineHint).scrollIntoViewIfNeeded();
+      await page.getByText(text.validation.required).last().scrollIntoViewIfNeeded();
     },
   },
 ]);
